@@ -23,6 +23,8 @@ const ES_MODULE_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver.js',
+  // cborg has only an `import` export condition, which Jest does not resolve.
+  moduleNameMapper: { '^cborg$': '<rootDir>/../../node_modules/cborg/cborg.js' },
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
