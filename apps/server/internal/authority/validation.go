@@ -31,6 +31,11 @@ func IsValidRequestNumber(requestNumber string) bool {
 	return requestNumberPattern.MatchString(requestNumber)
 }
 
+// IsValidPinCode reports whether pinCode has 6 digits, of which the first is not 0.
+func IsValidPinCode(pinCode string) bool {
+	return pinCodePattern.MatchString(pinCode)
+}
+
 // areAllValid is false for a nil slice, which means that a required array is absent.
 func areAllValid[T response](items []T) bool {
 	return items != nil && !slices.ContainsFunc(items, func(item T) bool { return !item.isValid() })
@@ -67,7 +72,7 @@ func (m MatchResult) isValid() bool {
 func (r Resident) isValid() bool {
 	return isValidResidentID(r.ResidentID) && identityNumberPattern.MatchString(r.IdentityNumber) &&
 		enrolmentIDPattern.MatchString(r.EnrolmentID) && r.Name != "" && isValidBirthDate(r.Dob) &&
-		r.Gender.Valid() && pinCodePattern.MatchString(r.Address.PinCode) && isValidPhoto(r.Photo) &&
+		r.Gender.Valid() && IsValidPinCode(r.Address.PinCode) && isValidPhoto(r.Photo) &&
 		optionalMobilePattern.MatchString(r.Mobile) && r.Locks.isValid()
 }
 
@@ -102,7 +107,7 @@ func (s CentreService) isValid() bool {
 
 func (c Centre) isValid() bool {
 	return c.ID != "" && c.Name != "" && math.Abs(c.Lat) <= 90 && math.Abs(c.Lon) <= 180 &&
-		pinCodePattern.MatchString(c.Pin) && areAllValid(c.Services)
+		IsValidPinCode(c.Pin) && areAllValid(c.Services)
 }
 
 func (p CentrePage) isValid() bool {
