@@ -1,0 +1,46 @@
+package centre
+
+import (
+	"context"
+
+	"mohar/server/api"
+	"mohar/server/internal/apierror"
+)
+
+const maxResultCount = 50
+
+// SearchCentres handles GET /centres. Coordinates take precedence over a PIN code.
+func (d *Directory) SearchCentres(
+	ctx context.Context, request api.SearchCentresRequestObject,
+) (api.SearchCentresResponseObject, error) {
+	d.indexMutex.RLock()
+	defer d.indexMutex.RUnlock()
+
+	records, err := d.findRecords(ctx, request.Params)
+	if err != nil {
+		return nil, err
+	}
+	centres := make(api.SearchCentres200JSONResponse, len(records))
+	for index, record := range records {
+		centres[index] = record.toCentre()
+	}
+	return centres, nil
+}
+
+func (d *Directory) findRecords(ctx context.Context, parameters api.SearchCentresParams) ([]record, error) {
+	hasCoordinates := parameters.Lat != nil && parameters.Lon != nil
+	if !hasCoordinates && parameters.Pin == nil {
+		return nil, apierror.New(api.ErrorCodeInvalidRequest, "lat and lon, or pin, are required")
+	}
+	if d.index.generation == noGeneration {
+		return nil, apierror.New(api.ErrorCodeServiceUnavailable, "centres have not been synchronised yet")
+	}
+	searchName := ""
+	if parameters.Name != nil {
+		searchName = normalizeName(*parameters.Name)
+	}
+	if hasCoordinates {
+		return d.findNearest(ctx, newUnitVector(*parameters.Lat, *parameters.Lon), searchName)
+	}
+	return d.findByPinCode(ctx, *parameters.Pin, searchName)
+}
