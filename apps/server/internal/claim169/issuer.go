@@ -22,7 +22,7 @@ const (
 )
 
 // photoQualities are the JPEG qualities to try, in order, until the payload fits maxPayloadLength.
-var photoQualities = []int{35, 30, 25, 20, 15, 10, 5}
+var photoQualities = []int{35, 30, 25, 20, 15, 10, 5, 1}
 
 var (
 	// ErrPresetUnavailable reports preset ageOver18 for a resident who is not certainly 18.

@@ -3,11 +3,13 @@ package protectedfile
 
 import (
 	"context"
+	"fmt"
 	"time"
+
+	"rsc.io/qr"
 
 	"mohar/server/api"
 	"mohar/server/internal/authority"
-	"mohar/server/internal/calendar"
 	"mohar/server/internal/claim169"
 	"mohar/server/internal/signing"
 )
@@ -59,7 +61,7 @@ func (b *Builder) BuildEkycZIP(request Request) ([]byte, error) {
 	if err != nil {
 		return nil, err
 	}
-	return buildEncryptedZIP(ekycEntryName, signedXML, request.ShareCode, request.IssuedAt.In(calendar.India))
+	return buildEncryptedZIP(ekycEntryName, signedXML, request.ShareCode, request.IssuedAt)
 }
 
 // BuildQRZIP returns the QR code of preset as a PNG in an AES-256 ZIP, or claim169.ErrPresetUnavailable.
@@ -68,13 +70,18 @@ func (b *Builder) BuildQRZIP(request Request, preset api.DisclosurePreset) ([]by
 	if err != nil {
 		return nil, err
 	}
-	return buildEncryptedZIP(qrEntryName, qrPNG, request.ShareCode, request.IssuedAt.In(calendar.India))
+	return buildEncryptedZIP(qrEntryName, qrPNG, request.ShareCode, request.IssuedAt)
 }
 
+// issueQRImage returns a black-on-white PNG with 8 pixels a module and a quiet zone of 4 modules.
 func (b *Builder) issueQRImage(request Request, preset api.DisclosurePreset) ([]byte, error) {
 	payload, err := b.qrIssuer.IssueCode(request.Resident, preset, request.IssuedAt)
 	if err != nil {
 		return nil, err
 	}
-	return encodeQRImage(payload)
+	symbol, err := qr.Encode(payload, qr.L)
+	if err != nil {
+		return nil, fmt.Errorf("encode QR symbol: %w", err)
+	}
+	return symbol.PNG(), nil
 }

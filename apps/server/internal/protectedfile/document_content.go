@@ -55,7 +55,7 @@ func newDocumentContent(request Request, isMasked bool) (documentContent, error)
 	if isMasked {
 		content.number = groupDigits(mask.HideDigits(resident.IdentityNumber))
 		content.numberLabel = "Identity number (masked)"
-		content.privacyNote = "This copy shows only the last four digits of your number, in print and in the QR code."
+		content.privacyNote = "This is a masked copy. It shows only the last four digits of your number, in print and in the QR code."
 	}
 	if birthDate.IsYearOnly {
 		content.birthDateLabel = "Year of birth"

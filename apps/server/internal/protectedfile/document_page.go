@@ -9,9 +9,10 @@ import (
 var (
 	headerArea  = box{17, 15, 176, 11}
 	bannerArea  = box{17, 33, 176, 62}
-	detailsArea = box{17, 104, 96, 82}
+	detailsArea = box{17, 104, 98, 68}
+	noteArea    = box{17, 174, 98, 12}
 	qrArea      = box{123, 104, 70, 82}
-	walletArea  = box{17, 195, 176, 72}
+	walletArea  = box{17, 196, 176, 72}
 	footerArea  = box{17, 274, 176, 12}
 )
 
@@ -33,9 +34,10 @@ func renderDocument(content documentContent, photoJPEG, qrPNG []byte) ([]byte, e
 	drawHeader(page, content)
 	drawBanner(page, content)
 	drawDetails(page, content)
+	drawPrivacyNote(page, content)
 	drawQRPanel(page)
 	drawWalletSection(page, content)
-	drawFooter(page, content)
+	drawFooter(page)
 
 	var document bytes.Buffer
 	if err := page.Output(&document); err != nil {
@@ -69,22 +71,28 @@ func drawBanner(page canvas, content documentContent) {
 }
 
 func drawDetails(page canvas, content documentContent) {
-	const rowHeight, columnWidth = 17, 48
+	const rowHeight, columnWidth = 16, 48
 	drawField := func(area box, label, value string) {
 		page.drawText(area, labelStyle, label)
 		page.drawText(area.createChild(0, 4.6, area.width, area.height-4.6), valueStyle, value)
 	}
 	page.drawText(detailsArea, headingStyle, "Your details")
-	rows := detailsArea.createChild(0, 10, detailsArea.width, detailsArea.height-10)
+	rows := detailsArea.createChild(0, 9, detailsArea.width, detailsArea.height-9)
 
 	drawField(rows.createChild(0, 0, columnWidth, rowHeight), content.birthDateLabel, content.birthDate)
 	drawField(rows.createChild(columnWidth, 0, columnWidth, rowHeight), "Gender", content.gender)
-	page.drawDivider(rows.left, rows.top+rowHeight-3.5, rows.width)
+	page.drawDivider(rows.left, rows.top+rowHeight-3, rows.width)
 	drawField(rows.createChild(0, rowHeight, columnWidth, rowHeight), "Registered mobile", content.mobile)
 	drawField(rows.createChild(columnWidth, rowHeight, columnWidth, rowHeight),
 		"QR code valid until", content.qrExpiresAt.Format(documentDateLayout))
-	page.drawDivider(rows.left, rows.top+2*rowHeight-3.5, rows.width)
+	page.drawDivider(rows.left, rows.top+2*rowHeight-3, rows.width)
 	drawField(rows.createChild(0, 2*rowHeight, rows.width, rows.height-2*rowHeight), "Address", content.address)
+}
+
+func drawPrivacyNote(page canvas, content documentContent) {
+	page.SetFillColor(colourSoft.red, colourSoft.green, colourSoft.blue)
+	page.RoundedRect(noteArea.left, noteArea.top, noteArea.width, noteArea.height, 3.5, allRoundedCorners, "F")
+	page.drawText(noteArea.createChild(4, 2.2, noteArea.width-8, 7.7), textStyle{pointSize: 8, colour: cardGradient[1]}, content.privacyNote)
 }
 
 func drawQRPanel(page canvas) {
@@ -94,15 +102,16 @@ func drawQRPanel(page canvas) {
 
 	titleStyle := textStyle{pointSize: 10, isBold: true, colour: colourPrimary, alignment: alignCentre}
 	hintStyle := textStyle{pointSize: 8, colour: colourMuted, alignment: alignCentre}
-	page.drawText(qrArea.createChild(3, 69, qrArea.width-6, 5), titleStyle, "Digitally signed")
+	page.drawText(qrArea.createChild(3, 69, qrArea.width-6, 5), titleStyle, "Signed QR code")
 	page.drawText(qrArea.createChild(3, 74, qrArea.width-6, 5), hintStyle, "Scan with Mohar to verify, even offline.")
 }
 
-func drawFooter(page canvas, content documentContent) {
+func drawFooter(page canvas) {
 	const columnWidth = 80
 	noteStyle := textStyle{pointSize: 7.5, colour: colourMuted}
 	page.drawDivider(footerArea.left, footerArea.top, footerArea.width)
-	page.drawText(footerArea.createChild(0, 3, columnWidth, 9), noteStyle, content.privacyNote)
+	page.drawText(footerArea.createChild(0, 3, columnWidth, 9), noteStyle,
+		"Never tell anyone your OTP or app PIN. You can lock your number and biometrics in Mohar at any time.")
 	page.drawText(footerArea.createChild(footerArea.width-columnWidth, 3, columnWidth, 9), noteStyle,
 		"Checking this document? Scan the QR code, then compare the name and photo on your screen with the person.")
 }

@@ -14,6 +14,7 @@ import (
 func encryptPDF(ctx context.Context, document []byte, password string) ([]byte, error) {
 	// The stateless configuration reads and writes no configuration directory.
 	configuration := model.NewStatelessConfiguration()
+	configuration.Cmd = model.ENCRYPT
 	configuration.EncryptUsingAES = true
 	configuration.EncryptKeyLength = 256
 	configuration.UserPW = password
@@ -22,8 +23,15 @@ func encryptPDF(ctx context.Context, document []byte, password string) ([]byte, 
 	// The default permissions forbid text extraction, which screen readers need.
 	configuration.Permissions = model.PermissionsAll
 
+	parsedDocument, err := pdfcpu.ReadAndValidate(ctx, bytes.NewReader(document), configuration)
+	if err != nil {
+		return nil, fmt.Errorf("parse rendered PDF: %w", err)
+	}
+	// Below PDF 2.0, pdfcpu uses the deprecated revision 5, in which a password guess costs one SHA-256.
+	parsedDocument.HeaderVersion = new(model.V20)
+
 	var encrypted bytes.Buffer
-	if err := pdfcpu.Encrypt(ctx, bytes.NewReader(document), &encrypted, configuration); err != nil {
+	if err := pdfcpu.WriteContext(ctx, parsedDocument, &encrypted); err != nil {
 		return nil, fmt.Errorf("encrypt PDF: %w", err)
 	}
 	return encrypted.Bytes(), nil

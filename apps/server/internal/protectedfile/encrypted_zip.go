@@ -16,6 +16,8 @@ import (
 	"fmt"
 	"slices"
 	"time"
+
+	"mohar/server/internal/calendar"
 )
 
 // Parameters of WinZip AE-2 with AES-256.
@@ -54,7 +56,9 @@ func buildEncryptedZIP(entryName string, content []byte, password string, modifi
 		CompressedSize64:   uint64(len(encrypted)),
 		UncompressedSize64: uint64(len(content)),
 	}
-	header.SetModTime(modifiedAt) //nolint:staticcheck // CreateRaw ignores Modified and writes only the MS-DOS fields.
+	// The MS-DOS time has no zone and readers show it as is, but SetModTime stores UTC.
+	_, offsetSeconds := modifiedAt.In(calendar.India).Zone()
+	header.SetModTime(modifiedAt.Add(time.Duration(offsetSeconds) * time.Second)) //nolint:staticcheck // CreateRaw ignores Modified.
 
 	var archive bytes.Buffer
 	archiveWriter := zip.NewWriter(&archive)

@@ -14,12 +14,15 @@ func drawWalletSection(page canvas, content documentContent) {
 	hintStyle.alignment = alignRight
 	page.drawText(walletArea, headingStyle, "Wallet card")
 	page.drawText(walletArea.createChild(0, 1, walletArea.width, 5), hintStyle,
-		"Print at actual size, cut inside the dashed line and fold in half.")
+		"Print at actual size, cut along the edge of the card and fold in half.")
 
 	bothSides := walletArea.createChild(cutMargin, 11, 2*cardWidth, cardHeight)
 	page.setStroke(colourMuted, 0.2)
 	page.SetDashPattern([]float64{1.2, 1.2}, 0)
 	page.drawOutline(bothSides.inset(-cutMargin), cardCornerRadius+cutMargin)
+	foldLeft := bothSides.left + cardWidth
+	page.Line(foldLeft, bothSides.top-cutMargin, foldLeft, bothSides.top)
+	page.Line(foldLeft, bothSides.bottom(), foldLeft, bothSides.bottom()+cutMargin)
 	page.SetDashPattern(nil, 0)
 
 	drawCardFront(page, bothSides.createChild(0, 0, cardWidth, cardHeight), content)
