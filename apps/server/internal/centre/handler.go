@@ -2,6 +2,7 @@ package centre
 
 import (
 	"context"
+	"math"
 
 	"mohar/server/api"
 	"mohar/server/internal/apierror"
@@ -28,7 +29,8 @@ func (d *Directory) SearchCentres(
 }
 
 func (d *Directory) findRecords(ctx context.Context, parameters api.SearchCentresParams) ([]record, error) {
-	hasCoordinates := parameters.Lat != nil && parameters.Lon != nil
+	// "NaN" parses as a number and compares false with both limits of the schema.
+	hasCoordinates := parameters.Lat != nil && parameters.Lon != nil && !math.IsNaN(*parameters.Lat+*parameters.Lon)
 	if !hasCoordinates && parameters.Pin == nil {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "lat and lon, or pin, are required")
 	}

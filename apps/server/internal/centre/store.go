@@ -24,16 +24,21 @@ const leafSQL = `
 	ORDER BY squared_distance, id
 	LIMIT ?`
 
+// The subqueries name only columns of centres_by_pin, so a row that the name rejects costs no table lookup.
 const pinNeighboursSQL = `
-	SELECT * FROM (
-		SELECT id, name, lat, lon, pin, services FROM centres
+	WITH lower_pins AS (
+		SELECT hilbert_key, id FROM centres
 		WHERE generation = @generation AND pin >= @first AND pin < @pin AND instr(search_name, @name)
-		ORDER BY pin DESC, search_name LIMIT @limit)
-	UNION ALL
-	SELECT * FROM (
-		SELECT id, name, lat, lon, pin, services FROM centres
+		ORDER BY pin DESC, search_name LIMIT @limit
+	), upper_pins AS (
+		SELECT hilbert_key, id FROM centres
 		WHERE generation = @generation AND pin >= @pin AND pin <= @last AND instr(search_name, @name)
-		ORDER BY pin, search_name LIMIT @limit)`
+		ORDER BY pin, search_name LIMIT @limit
+	)
+	SELECT id, name, lat, lon, pin, services
+	FROM (SELECT * FROM lower_pins UNION ALL SELECT * FROM upper_pins) CROSS JOIN centres USING (hilbert_key, id)
+	WHERE generation = @generation
+	ORDER BY search_name, id`
 
 // The two ranges keep the statement on the primary key, where "generation <> ?" would scan the kept rows.
 const deleteBatchSQL = `
