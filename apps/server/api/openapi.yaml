@@ -415,7 +415,6 @@ components:
     ResidentIdentifier:
       description: A 12-digit identity number or a 16-digit virtual ID (both with a Verhoeff check digit), or a 28-digit enrolment ID. Any other value gives `invalid_number`.
       type: string
-      maxLength: 28
     VirtualId:
       type: string
       pattern: '^[0-9]{16}$'

@@ -41,11 +41,9 @@ CREATE TABLE registrations (
 ) STRICT;
 
 CREATE TABLE consumed_totp_steps (
-    registration_id TEXT    NOT NULL,
-    seed_version    INTEGER NOT NULL,
-    step            INTEGER NOT NULL,
-    expires_at      INTEGER NOT NULL,
-    PRIMARY KEY (registration_id, seed_version, step)
+    -- The registration, seed version and time step.
+    key_hmac   BLOB    NOT NULL PRIMARY KEY,
+    expires_at INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
 
 -- +goose Down

@@ -2,7 +2,6 @@
 package apierror
 
 import (
-	"errors"
 	"fmt"
 	"net/http"
 	"time"
@@ -65,18 +64,9 @@ func NewRetryable(code api.ErrorCode, message string, retryAfter time.Duration) 
 	return &Error{Code: code, Message: message, RetryAfter: retryAfter}
 }
 
-// From returns the first *Error in the chain of err, or an internal_error that wraps err.
-func From(err error) *Error {
-	if apiError, ok := errors.AsType[*Error](err); ok {
-		return apiError
-	}
-	return Wrap(api.ErrorCodeInternalError, "internal server error", err)
-}
-
-// HasCode reports whether the first *Error in the chain of err has the given code.
+// HasCode reports whether err reaches the client with the given code.
 func HasCode(err error, code api.ErrorCode) bool {
-	apiError, ok := errors.AsType[*Error](err)
-	return ok && apiError.Code == code
+	return err != nil && From(err).Code == code
 }
 
 // Status returns the HTTP status of the error's code.

@@ -2,7 +2,6 @@
 package config
 
 import (
-	"encoding/base64"
 	"errors"
 	"fmt"
 	"log/slog"
@@ -20,8 +19,6 @@ type Config struct {
 	// TrustedProxies lists the addresses and CIDR ranges whose X-Forwarded-For header is used.
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
-	// QRIssuer is the issuer claim of signed QR codes.
-	QRIssuer string `env:"QR_ISSUER" envDefault:"mohar"`
 
 	HourlySendsPerContact int `env:"HOURLY_SENDS_PER_CONTACT" envDefault:"30"`
 	HourlySendsPerAddress int `env:"HOURLY_SENDS_PER_ADDRESS" envDefault:"1000"`
@@ -37,13 +34,4 @@ func Load() (Config, error) {
 		return Config{}, errors.New("HOURLY_SENDS_PER_CONTACT and HOURLY_SENDS_PER_ADDRESS must be positive")
 	}
 	return settings, nil
-}
-
-// Base64Bytes is a binary setting written in standard Base64.
-type Base64Bytes []byte
-
-// UnmarshalText implements encoding.TextUnmarshaler.
-func (b *Base64Bytes) UnmarshalText(text []byte) (err error) {
-	*b, err = base64.StdEncoding.AppendDecode(nil, text)
-	return err
 }

@@ -11,6 +11,7 @@ import (
 	"encoding/base64"
 	"encoding/binary"
 	"fmt"
+	"math/big"
 )
 
 const (
@@ -89,4 +90,15 @@ func GenerateID() string {
 	randomBytes := make([]byte, idLength)
 	rand.Read(randomBytes)
 	return base64.RawURLEncoding.EncodeToString(randomBytes)
+}
+
+// GenerateDigits returns count uniformly random ASCII digits.
+func GenerateDigits(count int) string {
+	digits := make([]byte, count)
+	for index := range digits {
+		// Int fails only if its reader does, and rand.Reader never returns an error.
+		digit, _ := rand.Int(rand.Reader, big.NewInt(10))
+		digits[index] = digit.String()[0]
+	}
+	return string(digits)
 }
