@@ -17,7 +17,11 @@ func (c *Client) ResolveResident(ctx context.Context, identifier string) (Reside
 
 // MatchResident finds the active resident with name and contact. No match is not an error.
 func (c *Client) MatchResident(ctx context.Context, name, contact string) (MatchResult, error) {
-	return fetch[MatchResult](ctx, c, "/residents/match", "", MatchQuery{Name: name, Contact: contact})
+	result, err := fetch[matchResponse](ctx, c, "/residents/match", "", MatchQuery{Name: name, Contact: contact})
+	if err != nil {
+		return MatchResult{}, err
+	}
+	return MatchResult{IsMatch: *result.IsMatch, ResidentID: result.ResidentID}, nil
 }
 
 // GetResident returns the full record of an active resident, whatever the number lock.

@@ -6,7 +6,8 @@ import (
 	"math"
 	"regexp"
 	"slices"
-	"time"
+
+	"mohar/server/internal/calendar"
 )
 
 const (
@@ -46,9 +47,8 @@ func isValidResidentID(residentID string) bool {
 }
 
 func isValidBirthDate(dob string) bool {
-	_, dateErr := time.Parse(time.DateOnly, dob)
-	_, yearErr := time.Parse("2006", dob)
-	return dateErr == nil || yearErr == nil
+	_, err := calendar.ParseBirthDate(dob)
+	return err == nil
 }
 
 func isValidPhoto(photo []byte) bool {
@@ -65,8 +65,14 @@ func (s ResidentSummary) isValid() bool {
 		optionalMobilePattern.MatchString(s.Mobile) && ageBandPattern.MatchString(s.AgeBand) && s.Locks.isValid()
 }
 
-func (m MatchResult) isValid() bool {
-	return m.IsMatch == isValidResidentID(m.ResidentID)
+// matchResponse is a MatchResult that tells an absent isMatch from false.
+type matchResponse struct {
+	IsMatch    *bool  `json:"isMatch"`
+	ResidentID string `json:"residentId"`
+}
+
+func (m matchResponse) isValid() bool {
+	return m.IsMatch != nil && *m.IsMatch == isValidResidentID(m.ResidentID)
 }
 
 func (r Resident) isValid() bool {
