@@ -25,7 +25,7 @@ type registry struct {
 	maxCount           int
 	maxCountPerAddress int
 	// lifetime is cancelled by close.
-	lifetime     context.Context //nolint:containedctx // Connections outlive their HTTP requests.
+	lifetime     context.Context
 	cancel       context.CancelFunc
 	reservations sync.WaitGroup
 
