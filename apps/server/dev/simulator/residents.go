@@ -2,12 +2,12 @@ package simulator
 
 import (
 	"fmt"
-	"strconv"
 	"time"
 
 	"mohar/server/dev/fixture"
 	"mohar/server/dev/portrait"
 	"mohar/server/internal/authority"
+	"mohar/server/internal/calendar"
 )
 
 const (
@@ -21,6 +21,10 @@ func (s *Simulator) resolveResident(query authority.IdentifierQuery) (authority.
 	if !isFound {
 		return authority.ResidentSummary{}, errResidentNotFound
 	}
+	birthDate, err := calendar.ParseBirthDate(resident.Dob)
+	if err != nil {
+		return authority.ResidentSummary{}, err
+	}
 	status := authority.ResidentStatusActive
 	if resident.IsDeactivated {
 		status = authority.ResidentStatusDeactivated
@@ -32,7 +36,7 @@ func (s *Simulator) resolveResident(query authority.IdentifierQuery) (authority.
 		Status:         status,
 		Mobile:         resident.Mobile,
 		Email:          resident.Email,
-		AgeBand:        formatAgeBand(resident.Dob, s.now()),
+		AgeBand:        formatAgeBand(birthDate, s.now()),
 		State:          state.getAddress(resident.Address, s.now()).State,
 		Locks:          state.getLocks(s.now()),
 	}, nil
@@ -118,13 +122,10 @@ func (s *Simulator) updateResident(
 	return state, s.store.commit(change{IdempotencyKey: key, ResidentID: residentID, State: &state, Authentications: authentications})
 }
 
-// formatAgeBand treats a year-only dob as 1 January.
-func formatAgeBand(dob string, currentTime time.Time) string {
-	birthYear, _ := strconv.Atoi(dob[:4])
-	age := currentTime.Year() - birthYear
-	if currentTime.Format("-01-02") < dob[4:] {
-		age--
+func formatAgeBand(birthDate calendar.BirthDate, currentTime time.Time) string {
+	upperBound := ageBandYears
+	for birthDate.HasReachedAge(upperBound, currentTime) {
+		upperBound += ageBandYears
 	}
-	lowerBound := max(age, 0) / ageBandYears * ageBandYears
-	return fmt.Sprintf("%d-%d", lowerBound, lowerBound+ageBandYears)
+	return fmt.Sprintf("%d-%d", upperBound-ageBandYears, upperBound)
 }

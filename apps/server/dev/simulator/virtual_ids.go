@@ -4,8 +4,8 @@ import (
 	"math/rand/v2"
 	"strconv"
 
-	"mohar/server/dev/fixture"
 	"mohar/server/internal/authority"
+	"mohar/server/internal/verhoeff"
 )
 
 // A virtual ID is 9, 14 random digits and a check digit.
@@ -38,7 +38,7 @@ func (s *Simulator) regenerateVirtualID(key string, body authority.VirtualIDChan
 func (s *Simulator) generateVirtualID() string {
 	for {
 		payload := firstVirtualIDPayload + rand.IntN(virtualIDPayloadCount) //nolint:gosec // It identifies a fictional resident.
-		virtualID := fixture.AppendCheckDigit(strconv.Itoa(payload))
+		virtualID := verhoeff.AppendCheckDigit(strconv.Itoa(payload))
 		if _, isTaken := s.store.residentIDsByVirtualID[virtualID]; !isTaken {
 			return virtualID
 		}
