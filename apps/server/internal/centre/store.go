@@ -1,8 +1,10 @@
 package centre
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"slices"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -40,13 +42,9 @@ const pinNeighboursSQL = `
 	WHERE generation = @generation
 	ORDER BY search_name, id`
 
-// The two ranges keep the statement on the primary key, where "generation <> ?" would scan the kept rows.
 const deleteBatchSQL = `
-	DELETE FROM centres WHERE (generation, id) IN (
-		SELECT generation, id FROM centres WHERE generation < @kept
-		UNION ALL
-		SELECT generation, id FROM centres WHERE generation > @kept
-		LIMIT @limit)`
+	DELETE FROM centres WHERE generation = @generation AND id IN (
+		SELECT id FROM centres WHERE generation = @generation ORDER BY hilbert_key LIMIT @limit)`
 
 type store struct{ db *database.Database }
 
@@ -104,8 +102,10 @@ func (s store) scanEntries(
 	return rows.Err()
 }
 
-// insertRecords writes one transaction for each batch. A repeated ID replaces the earlier row.
+// insertRecords writes one transaction for each batch. A repeated ID replaces the stored row.
 func (s store) insertRecords(ctx context.Context, records []record) error {
+	// In key order, a batch changes fewer database pages.
+	slices.SortFunc(records, func(first, second record) int { return cmp.Compare(first.HilbertKey, second.HilbertKey) })
 	err := s.db.Writer(ctx).Clauses(clause.Insert{Modifier: "OR REPLACE"}).CreateInBatches(records, writeBatchSize).Error
 	if err != nil {
 		return fmt.Errorf("insert centres: %w", err)
@@ -113,11 +113,11 @@ func (s store) insertRecords(ctx context.Context, records []record) error {
 	return nil
 }
 
-func (s store) deleteOtherGenerations(ctx context.Context, keptGeneration int64) error {
+func (s store) deleteGeneration(ctx context.Context, generation int64) error {
 	for ctx.Err() == nil {
-		result := s.db.Writer(ctx).Exec(deleteBatchSQL, map[string]any{"kept": keptGeneration, "limit": writeBatchSize})
+		result := s.db.Writer(ctx).Exec(deleteBatchSQL, map[string]any{"generation": generation, "limit": writeBatchSize})
 		if result.Error != nil {
-			return fmt.Errorf("delete inactive centres: %w", result.Error)
+			return fmt.Errorf("delete centre generation %d: %w", generation, result.Error)
 		}
 		if result.RowsAffected == 0 {
 			return nil

@@ -15,11 +15,13 @@ func (d *Directory) SyncCentres(ctx context.Context) error {
 	d.syncMutex.Lock()
 	defer d.syncMutex.Unlock()
 
-	// A failed sync leaves rows under the generation that this one is about to write.
-	if err := d.store.deleteOtherGenerations(ctx, d.index.generation); err != nil {
-		return err
+	previousGeneration, generation := d.index.generation, d.index.generation+1
+	// An interrupted sync leaves rows of the generation that it was writing, or of the one that it was deleting.
+	for _, staleGeneration := range []int64{generation, previousGeneration - 1} {
+		if err := d.store.deleteGeneration(ctx, staleGeneration); err != nil {
+			return err
+		}
 	}
-	generation := d.index.generation + 1
 	if err := d.importPages(ctx, generation); err != nil {
 		return err
 	}
@@ -37,7 +39,7 @@ func (d *Directory) SyncCentres(ctx context.Context) error {
 	d.indexMutex.Lock()
 	d.index = index
 	d.indexMutex.Unlock()
-	return d.store.deleteOtherGenerations(ctx, generation)
+	return d.store.deleteGeneration(ctx, previousGeneration)
 }
 
 func (d *Directory) importPages(ctx context.Context, generation int64) error {
