@@ -8,7 +8,6 @@ import (
 	"fmt"
 	"io"
 	"os"
-	"path/filepath"
 	"time"
 
 	"mohar/server/internal/signing"
@@ -87,7 +86,7 @@ func revokeKey(keyDirectory string, arguments []string) (*signing.KeyRing, error
 }
 
 func addCardCertificate(keyDirectory string, arguments []string) (*signing.KeyRing, error) {
-	certificateFile, err := os.ReadFile(filepath.Clean(arguments[0]))
+	certificateFile, err := os.ReadFile(arguments[0]) //nolint:gosec // The operator names a file of their own.
 	if err != nil {
 		return nil, fmt.Errorf("read certificate: %w", err)
 	}

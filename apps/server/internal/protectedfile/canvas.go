@@ -115,12 +115,12 @@ func (c canvas) fitText(area box, style textStyle, text string) textBlock {
 	}
 }
 
-// drawText draws all of text inside area, and returns the bottom of the last line.
-func (c canvas) drawText(area box, style textStyle, text string) float64 {
-	return c.drawTextBlock(area, c.fitText(area, style, text))
+// drawText draws all of text inside area.
+func (c canvas) drawText(area box, style textStyle, text string) {
+	c.drawTextBlock(area, c.fitText(area, style, text))
 }
 
-func (c canvas) drawTextBlock(area box, block textBlock) float64 {
+func (c canvas) drawTextBlock(area box, block textBlock) {
 	style := block.style
 	c.selectFont(style)
 	c.SetTextColor(style.colour.red, style.colour.green, style.colour.blue)
@@ -129,7 +129,6 @@ func (c canvas) drawTextBlock(area box, block textBlock) float64 {
 		c.Text(area.left+(area.width-c.GetStringWidth(line))*float64(style.alignment), baseline, line)
 		baseline += style.getLineHeight()
 	}
-	return area.top + block.getHeight()
 }
 
 func (c canvas) selectFont(style textStyle) {

@@ -41,8 +41,8 @@ func drawCardFront(page canvas, card box, content documentContent) {
 	nameArea := card.createChild(26.5, 14, 54, photo.height-summaryHeight)
 	name := page.fitText(nameArea, textStyle{pointSize: 11.5, isBold: true, colour: colourWhite}, content.name)
 	nameArea.top += (nameArea.height - name.getHeight()) / 2
-	nameBottom := page.drawTextBlock(nameArea, name)
-	page.drawText(box{nameArea.left, nameBottom + 0.5, nameArea.width, summaryHeight},
+	page.drawTextBlock(nameArea, name)
+	page.drawText(nameArea.createChild(0, name.getHeight()+0.5, nameArea.width, summaryHeight),
 		textStyle{pointSize: 7.5, colour: colourSoft}, content.birthDate+" · "+content.gender)
 
 	page.drawText(card.createChild(5, 42, 75, 8), textStyle{pointSize: 14.5, isBold: true, colour: colourWhite}, content.number)
