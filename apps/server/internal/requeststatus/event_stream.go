@@ -59,6 +59,8 @@ func (h *Handler) upgrade(writer http.ResponseWriter, request *http.Request, add
 	if err := h.registry.reserve(address); err != nil {
 		return err
 	}
+	// Gin only records this status, for the request log. The upgrader writes the response itself.
+	writer.WriteHeader(http.StatusSwitchingProtocols)
 	socket, err := upgrader.Upgrade(writer, request, nil)
 	if err != nil {
 		h.registry.release(address)
@@ -79,21 +81,32 @@ func (h *Handler) readSubscriptions(ctx context.Context, c *connection, address 
 		if err != nil {
 			return
 		}
-		requestNumbers, isValid := parseSubscription(message)
-		if !isValid {
-			c.close(websocket.ClosePolicyViolation, api.ErrorCodeInvalidRequest)
+		// Decoding and relaying need a deep stack, which this goroutine would keep while it is idle.
+		isOpen := make(chan bool)
+		go func() { isOpen <- h.applySubscription(ctx, c, address, message) }()
+		if !<-isOpen {
 			return
-		}
-		if h.queryLimiter.Allow(address) != nil {
-			c.close(websocket.CloseTryAgainLater, api.ErrorCodeRateLimited)
-			return
-		}
-		c.replaceSubscriptions(requestNumbers)
-		// After a failure the subscriptions stay, and Poll sends the reports or returns the error.
-		if reports, err := h.fetchReports(ctx, requestNumbers); err == nil {
-			c.sendChanges(reports)
 		}
 	}
+}
+
+// applySubscription reports whether c is still open.
+func (h *Handler) applySubscription(ctx context.Context, c *connection, address string, message []byte) bool {
+	requestNumbers, isValid := parseSubscription(message)
+	if !isValid {
+		c.close(websocket.ClosePolicyViolation, api.ErrorCodeInvalidRequest)
+		return false
+	}
+	if h.queryLimiter.Allow(address) != nil {
+		c.close(websocket.CloseTryAgainLater, api.ErrorCodeRateLimited)
+		return false
+	}
+	c.replaceSubscriptions(requestNumbers)
+	// After a failure the subscriptions stay, and Poll sends the reports or returns the error.
+	if reports, err := h.fetchReports(ctx, requestNumbers); err == nil {
+		c.sendChanges(reports)
+	}
+	return true
 }
 
 func parseSubscription(message []byte) (requestNumbers []string, isValid bool) {

@@ -106,6 +106,7 @@ func TestPlainRequestToEventsIsInvalidAndHoldsNoCapacity(t *testing.T) {
 
 	result := h.getPath("/events", clientAddress)
 
+	assert.Equal(t, http.StatusBadRequest, result.status)
 	assert.Equal(t, api.ErrorCodeInvalidRequest, result.Code)
 	assert.Zero(t, h.countReservations())
 }
