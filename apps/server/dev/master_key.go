@@ -11,7 +11,7 @@ import (
 
 // loadOrGenerateMasterKey keeps the key in a file, so registrations survive a restart.
 func loadOrGenerateMasterKey(path string) ([]byte, error) {
-	masterKey, err := os.ReadFile(path)
+	masterKey, err := os.ReadFile(path) //nolint:gosec // The developer sets the directory.
 	if !errors.Is(err, fs.ErrNotExist) {
 		return masterKey, err
 	}

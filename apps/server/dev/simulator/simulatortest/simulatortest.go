@@ -13,7 +13,7 @@ import (
 )
 
 // Credential is the bearer token of a simulator whose config names none.
-const Credential = "simulator-test-credential" //nolint:gosec // Only test simulators accept it.
+const Credential = "simulator-test-credential"
 
 // Authority is a simulator on a loopback port, with a production client that is connected to it.
 type Authority struct {
