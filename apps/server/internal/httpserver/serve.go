@@ -18,14 +18,18 @@ const (
 	shutdownTimeout = requestTimeout + 5*time.Second
 )
 
-// Serve serves handler on address until ctx is done, then waits for the requests in progress.
-func Serve(ctx context.Context, address string, handler http.Handler, logger *slog.Logger) error {
+// ListenAndServe is Serve on a new TCP listener at address.
+func ListenAndServe(ctx context.Context, address string, handler http.Handler, logger *slog.Logger) error {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
 		return fmt.Errorf("listen on %s: %w", address, err)
 	}
 	logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
+	return Serve(ctx, listener, handler, logger)
+}
 
+// Serve serves handler until ctx is done, then waits for the requests in progress.
+func Serve(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
 	server := &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: readTimeout,
@@ -40,7 +44,7 @@ func Serve(ctx context.Context, address string, handler http.Handler, logger *sl
 
 	select {
 	case err := <-serveErrors:
-		return fmt.Errorf("serve on %s: %w", address, err)
+		return fmt.Errorf("serve on %s: %w", listener.Addr(), err)
 	case <-ctx.Done():
 		shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
