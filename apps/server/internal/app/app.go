@@ -93,7 +93,7 @@ func New(ctx context.Context, settings config.Config, deps Dependencies) (*App, 
 
 // Close closes the WebSockets, waits for background deliveries and closes the database.
 func (a *App) Close() error {
-	a.features.statusHandler.Close()
+	a.features.statusHandler.Close() //nolint:staticcheck // The selector says which feature closes.
 	a.features.challenges.Close()
 	return a.db.Close()
 }

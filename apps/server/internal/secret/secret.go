@@ -73,7 +73,7 @@ func (k *Keys) TokenKey() []byte {
 
 // Encrypt encrypts plaintext with AES-256-GCM and binds it to the row named by ownerID.
 func (k *Keys) Encrypt(plaintext, ownerID string) []byte {
-	return k.aead.Seal(nil, nil, []byte(plaintext), []byte(ownerID))
+	return k.aead.Seal(nil, nil, []byte(plaintext), []byte(ownerID)) //nolint:gosec // This AEAD generates its own random nonce.
 }
 
 // Decrypt reverses Encrypt.
