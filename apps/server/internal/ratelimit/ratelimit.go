@@ -14,8 +14,8 @@ import (
 	"mohar/server/internal/apierror"
 )
 
-// maxKeyCount bounds a limiter to about 4 MB. Past it, the least recently used key starts afresh.
-const maxKeyCount = 20_000
+// maxKeyCount bounds a limiter to about 2 MB. Past it, the least recently used key starts afresh.
+const maxKeyCount = 10_000
 
 // Policy allows Count events at once, and restores that allowance evenly over Period.
 type Policy struct {
