@@ -89,11 +89,13 @@ module.exports = defineConfig([
         },
         {
           selector:
-            ':matches(Literal[value=/(^|\\s)(text-(start|end)|border-[se]|[mp][lr]-|space-[xy]-|divide-|dark:)/], TemplateElement[value.raw=/(^|\\s)(text-(start|end)|border-[se]|[mp][lr]-|space-[xy]-|divide-|dark:)/])',
-          message: 'This class is dropped or not mirrored on native. Use ms-, me-, ps-, pe-, gap- and tokens.',
+            ':matches(Literal[value=/(^|\\s)(text-(start|end)|border-[se](-|\\s|$)|[mp][lr]-|space-[xy]-|divide-|dark:)/], TemplateElement[value.raw=/(^|\\s)(text-(start|end)|border-[se](-|\\s|$)|[mp][lr]-|space-[xy]-|divide-|dark:)/])',
+          message:
+            'This class is dropped or not mirrored on native. Use ms-, me-, ps-, pe-, gap- and tokens.',
         },
         {
-          selector: ':matches(Literal[value=/(^|\\s)font-(medium|semibold|bold)/], Property[key.name="fontWeight"])',
+          selector:
+            ':matches(Literal[value=/(^|\\s)font-(medium|semibold|bold)/], Property[key.name="fontWeight"])',
           message: 'Android needs one font family per weight. Use the weight prop of Text.',
         },
         {

@@ -1,0 +1,78 @@
+import axios, {
+  AxiosError,
+  isAxiosError,
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosResponse,
+} from 'axios';
+import { ApiError, AppError } from '../lib/app-error';
+import type { Schemas } from './api-types';
+
+export const REQUEST_TIMEOUT_MS = 20_000;
+
+export interface HttpClientOptions {
+  apiUrl: string;
+  adapter?: AxiosAdapter;
+  isOnline: () => boolean;
+  onServerTime: (serverTimeMs: number) => Promise<void>;
+}
+
+/** The error body of a file request arrives as bytes, and a proxy's error body is not JSON. */
+function parseErrorBody(data: unknown): Partial<Schemas['Error']> | null | undefined {
+  try {
+    const body = data instanceof ArrayBuffer ? new TextDecoder().decode(data) : data;
+    return typeof body === 'string' ? JSON.parse(body) : (body as Schemas['Error']);
+  } catch {
+    return undefined;
+  }
+}
+
+function convertError(error: AxiosError): AppError {
+  const { response } = error;
+  if (error.code === AxiosError.ETIMEDOUT) return new AppError('timeout', error.message);
+  if (!response?.status) return new AppError('unreachable', error.message);
+
+  const body = parseErrorBody(response.data);
+  if (!body?.code)
+    return new AppError('unknown', `response with status=${response.status} has no error code`);
+  return new ApiError(body.code, body.message ?? '', Number(response.headers['retry-after']) || undefined);
+}
+
+/** Creates the app's only axios instance. It rejects with an `AppError`, and never queues or retries. */
+export function createHttpClient({
+  apiUrl,
+  adapter,
+  isOnline,
+  onServerTime,
+}: HttpClientOptions): AxiosInstance {
+  const client = axios.create({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    adapter,
+    responseType: 'json',
+    transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
+  });
+
+  async function reportServerTime(response: AxiosResponse | undefined): Promise<void> {
+    const serverTimeMs = Date.parse(String(response?.headers.date));
+    if (!Number.isNaN(serverTimeMs)) await onServerTime(serverTimeMs);
+  }
+
+  client.interceptors.request.use((config) => {
+    if (!isOnline())
+      throw new AppError('offline', `request to ${config.url} was not sent: the phone is offline`);
+    return config;
+  });
+  client.interceptors.response.use(
+    async (response) => {
+      await reportServerTime(response);
+      return response;
+    },
+    async (error: unknown) => {
+      if (!isAxiosError(error)) throw error;
+      await reportServerTime(error.response);
+      throw convertError(error);
+    },
+  );
+  return client;
+}

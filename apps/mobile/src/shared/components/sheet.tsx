@@ -1,0 +1,101 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useContext, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Tone } from '../theme/colors';
+import { ThemeRoot } from '../theme/theme-context';
+import { Appear } from './appear';
+import { Button } from './button';
+import { IsContentHiddenContext } from './content-visibility';
+import { IconBadge } from './icon';
+import { Text } from './text';
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  body?: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  onClose: () => void;
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function Sheet({ title, body, icon, tone, onClose, children }: SheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const animationType = useReducedMotion() ? 'none' : 'fade';
+  if (useContext(IsContentHiddenContext)) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={animationType}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ThemeRoot>
+        <View className="flex-1 justify-end bg-black/60" style={{ paddingTop: insets.top }}>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onClose}
+            className="min-h-11 flex-1"
+          />
+          <Appear offset={80} style={{ flexShrink: 1 }}>
+            <View className="shrink rounded-t-card bg-surface">
+              <View className="my-2.5 h-1 w-10 self-center rounded-full bg-border" />
+              <ScrollView
+                contentContainerStyle={{
+                  gap: 12,
+                  padding: 20,
+                  paddingTop: 8,
+                  paddingBottom: insets.bottom + 20,
+                }}
+              >
+                {icon ? <IconBadge icon={icon} tone={tone} /> : null}
+                <Text role="heading" variant="heading" isCentered>
+                  {title}
+                </Text>
+                {body ? (
+                  <Text color="muted" isCentered className="mb-2">
+                    {body}
+                  </Text>
+                ) : null}
+                {children}
+              </ScrollView>
+            </View>
+          </Appear>
+        </View>
+      </ThemeRoot>
+    </Modal>
+  );
+}
+
+interface ConfirmationSheetProps extends SheetProps {
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  isPending?: boolean;
+}
+
+/** Asks before a destructive action. */
+export function ConfirmationSheet({
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  isPending,
+  children,
+  ...props
+}: ConfirmationSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet tone="danger" {...props}>
+      {children}
+      <Button variant="danger" label={confirmLabel} onPress={onConfirm} isLoading={isPending} />
+      <Button variant="link" label={cancelLabel ?? t('common.cancel')} onPress={props.onClose} />
+    </Sheet>
+  );
+}
