@@ -1,0 +1,91 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/button';
+import { CopyableValue } from '../../../shared/components/copyable-value';
+import { EmptyState } from '../../../shared/components/empty-state';
+import { Screen } from '../../../shared/components/screen';
+import { formatMaskedContact, formatRequestNumber } from '../../../shared/lib/format';
+import { goBack } from '../../../shared/lib/navigation';
+import { FileScreen } from '../../files/screens/file-screen';
+import { VirtualIdValue } from '../../locks/components/virtual-id-value';
+import { openRequest } from '../../requests/lib/open-request';
+import { VerificationResult } from '../components/verification-result';
+import type { ServiceOutcome } from '../lib/service-definitions';
+
+function OutcomeSummary({ outcome }: { outcome: Exclude<ServiceOutcome, { kind: 'file' }> }): ReactElement {
+  const { t } = useTranslation();
+  switch (outcome.kind) {
+    case 'order':
+      return (
+        <>
+          <EmptyState
+            icon={CircleCheck}
+            tone="success"
+            title={t('services.submittedTitle')}
+            body={t('services.submittedBody')}
+          />
+          <CopyableValue
+            label={t('fields.requestNumber')}
+            value={outcome.requestNumber}
+            displayValue={formatRequestNumber(outcome.requestNumber)}
+          />
+        </>
+      );
+    case 'verification':
+      return <VerificationResult verification={outcome.verification} />;
+    case 'retrieval':
+      return (
+        <EmptyState
+          icon={Send}
+          tone="success"
+          title={t('services.retrievedTitle')}
+          body={t('services.retrievedBody', { destination: formatMaskedContact(outcome.destinationMasked) })}
+        />
+      );
+    case 'virtualId':
+      return (
+        <>
+          <EmptyState icon={KeyRound} tone="success" body={t('services.hints.virtualId')} />
+          <VirtualIdValue virtualId={outcome.virtualId} />
+        </>
+      );
+    case 'numberLock': {
+      const isLocked = outcome.numberLock === 'locked';
+      return (
+        <EmptyState
+          icon={isLocked ? Lock : LockOpen}
+          tone="success"
+          title={t(isLocked ? 'locks.numberLocked' : 'locks.numberUnlocked')}
+        />
+      );
+    }
+  }
+}
+
+export function OutcomeScreen({
+  header,
+  outcome,
+}: {
+  header: ReactNode;
+  outcome: ServiceOutcome;
+}): ReactElement {
+  const { t } = useTranslation();
+  if (outcome.kind === 'file')
+    return <FileScreen header={header} fileId={outcome.fileId} typedShareCode={outcome.shareCode} />;
+  const footer =
+    outcome.kind === 'order' ? (
+      <Button label={t('services.viewStatus')} onPress={() => openRequest(outcome.requestNumber)} />
+    ) : (
+      <Button label={t('common.done')} onPress={goBack} />
+    );
+  return (
+    <Screen header={header} footer={footer}>
+      <OutcomeSummary outcome={outcome} />
+    </Screen>
+  );
+}
