@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import * as z from 'zod/mini';
+import { FIELD_SCHEMAS } from '../../../shared/lib/field-schemas';
+import { playHaptic } from '../../../shared/lib/haptics';
+import { generateShareCode } from '../../../shared/lib/random';
+import { useAction, type Action } from '../../../shared/lib/use-action';
+import { useRuntime } from '../../../shared/runtime/runtime-context';
+import type { Profile } from '../../../shared/storage/records';
+import { openShareSheet, saveShareFile } from '../../files/lib/share-files';
+import { DEFAULT_PRESET, getAvailablePresets } from '../../qr/components/preset-selector';
+
+const SHARE_SCHEMA = z.object({
+  kind: z.enum(['qr', 'ekyc']),
+  preset: z.enum(['full', 'nameAndPhoto', 'ageOver18']),
+  shareCode: FIELD_SCHEMAS.shareCode,
+});
+
+type ShareValues = z.infer<typeof SHARE_SCHEMA>;
+
+export function useShareForm(profile: Profile): { form: UseFormReturn<ShareValues>; submission: Action<[]> } {
+  const runtime = useRuntime();
+  const requestedPreset = useLocalSearchParams<{ preset?: string }>().preset;
+  const [defaultValues] = useState<ShareValues>(() => ({
+    kind: 'qr',
+    preset: getAvailablePresets(profile).find((preset) => preset === requestedPreset) ?? DEFAULT_PRESET,
+    shareCode: generateShareCode(runtime.device),
+  }));
+  const form = useForm({ resolver: zodResolver(SHARE_SCHEMA), defaultValues, mode: 'onTouched' });
+
+  async function createAndShareFile({ kind, preset, shareCode }: ShareValues): Promise<void> {
+    const disclosurePreset = kind === 'qr' ? preset : undefined;
+    const content = await runtime.api.createShareFile(
+      { residentIdentifier: profile.identityNumber, kind, shareCode, disclosurePreset },
+      profile,
+    );
+    const shareFile = await saveShareFile(runtime, { kind, profileId: profile.id, content, shareCode });
+    playHaptic('success');
+    // The file's screen shows the share code, which the recipient needs, when the share sheet closes.
+    router.push(`/file/${shareFile.id}`);
+    await openShareSheet(runtime, shareFile);
+  }
+
+  return { form, submission: useAction(() => form.handleSubmit(createAndShareFile)()) };
+}
