@@ -1,0 +1,1 @@
+export { ProtectedLayout as default } from '../../../features/app-lock/components/protected-layout';

@@ -1,0 +1,1 @@
+export { SavedFileScreen as default } from '../../../../features/files/screens/saved-file-screen';

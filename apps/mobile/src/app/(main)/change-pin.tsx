@@ -1,0 +1,1 @@
+export { ChangePinScreen as default } from '../../features/app-lock/screens/change-pin-screen';

@@ -1,0 +1,1 @@
+export { DeleteProfileScreen as default } from '../../../features/app-lock/screens/delete-profile-screen';

@@ -1,0 +1,26 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../shared/components/button';
+import { EmptyState } from '../../../shared/components/empty-state';
+import { ThemeRoot } from '../../../shared/theme/theme-context';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ThemeRoot>
+      <View className="flex-1 bg-background p-5">
+        <EmptyState
+          icon={CircleAlert}
+          tone="danger"
+          title={t('shell.crashTitle')}
+          body={t('shell.crashBody')}
+        >
+          <Button label={t('common.retry')} onPress={retry} />
+        </EmptyState>
+      </View>
+    </ThemeRoot>
+  );
+}
