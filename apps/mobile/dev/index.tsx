@@ -14,7 +14,9 @@ const config = {
 if (Platform.OS === 'web') {
   const { createBrowserDevice }: typeof import('./browser-device') = require('./browser-device');
   const { PreviewFrame }: typeof import('./preview-frame') = require('./preview-frame');
-  registerRootComponent(createAppRoot({ ...config, device: createBrowserDevice() }, PreviewFrame));
+  // Browser tests store the address of their own server.
+  const apiUrl = localStorage.getItem('api-url') ?? config.apiUrl;
+  registerRootComponent(createAppRoot({ ...config, apiUrl, device: createBrowserDevice() }, PreviewFrame));
 } else {
   const {
     nativeDeviceServices,

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from 'expo-router';
+import { useIsFocused, useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useContext, useState, type ReactElement } from 'react';
@@ -16,7 +16,8 @@ interface BackGuardProps {
 /** Intercepts the header's back button, Android's back button and the iOS swipe alike. */
 export function BackGuard({ onPreviousStep, hasUnsavedInput = false }: BackGuardProps): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // A screen's own `dispatch` adds its route as the action's source, which a parent stack rejects.
+  const navigation = useNavigationContainerRef();
   const isFocused = useIsFocused();
   const isVisible = !useContext(IsContentHiddenContext) && isFocused;
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
