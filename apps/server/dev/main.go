@@ -17,14 +17,13 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
 
+	"mohar/server/dev/fixture"
 	"mohar/server/dev/launcher"
 	"mohar/server/internal/app"
 	"mohar/server/internal/authority"
 	"mohar/server/internal/config"
 	"mohar/server/internal/signing"
 )
-
-const captchaAnswer = "246810"
 
 const banner = `
 Mohar development server
@@ -76,13 +75,13 @@ func serveAPI(ctx context.Context, instance *launcher.Instance, credential strin
 	}
 	defer authorityClient.Close()
 
-	fmt.Printf(banner, settings.Port, instance.URL, captchaAnswer)
+	fmt.Printf(banner, settings.Port, instance.URL, fixture.CaptchaAnswer)
 	return app.Run(ctx, settings, app.Dependencies{
 		Authority:     authorityClient,
 		Mail:          instance.Simulator.MailSender(),
 		KeyRing:       keyRing,
 		MasterKey:     masterKey,
-		CaptchaDigits: func() string { return captchaAnswer },
+		CaptchaDigits: fixture.GetCaptchaAnswer,
 		Clock:         clock,
 		Logger:        slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Middleware:    []gin.HandlerFunc{allowPreviewOrigins()},

@@ -30,6 +30,8 @@ type Config struct {
 	// ResidentCount and CentreCount add generated records after the fictional ones.
 	ResidentCount int
 	CentreCount   int
+	// HasLongRecords gives the generated residents the longest name and address.
+	HasLongRecords bool
 	// StepInterval replaces DefaultStepInterval when it is positive.
 	StepInterval time.Duration
 	// Clock defaults to the system clock.
@@ -70,7 +72,7 @@ func Open(config Config) (*Simulator, error) {
 	}
 	s := &Simulator{
 		config:     config,
-		population: fixture.Population{GeneratedCount: config.ResidentCount},
+		population: fixture.Population{GeneratedCount: config.ResidentCount, HasLongRecords: config.HasLongRecords},
 		inbox:      messageInbox,
 		router:     http.NewServeMux(),
 	}

@@ -49,11 +49,11 @@ func Run(ctx context.Context, settings config.Config, deps Dependencies) (err er
 		return nil
 	})
 	group.Go(func() error {
-		return httpserver.ListenAndServe(ctx, fmt.Sprintf(":%d", settings.Port), server.APIHandler, deps.Logger)
+		return httpserver.ListenAndServe(ctx, fmt.Sprintf(":%d", settings.Port), server.APIHandler, deps.Logger.With("listener", "api"))
 	})
 	if settings.MetricsAddress != "" {
 		group.Go(func() error {
-			return httpserver.ListenAndServe(ctx, settings.MetricsAddress, server.MetricsHandler, deps.Logger)
+			return httpserver.ListenAndServe(ctx, settings.MetricsAddress, server.MetricsHandler, deps.Logger.With("listener", "metrics"))
 		})
 	}
 	return group.Wait()
