@@ -51,6 +51,10 @@ module.exports = defineConfig([
         'error',
         {
           paths: [
+            ...['zod', 'zod/mini', '@hookform/resolvers/zod'].map((name) => ({
+              name,
+              message: 'Metro bundles all of Zod 4 with its locales. Use zod/v3 and standardSchemaResolver.',
+            })),
             {
               name: 'lucide-react-native',
               allowTypeImports: true,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { byteStringSchema, cborMapSchema, decodeCbor } from './claim169-envelope';
 import { encodeImageDataUri } from './image-data-uri';
 import type { IdentityFields } from './qr-verification-types';

@@ -1,6 +1,6 @@
 import { decode as decodeBase45 } from '@digitalbazaar/base45';
 import { decode, encode, type TagDecoder } from 'cborg';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { inflateBounded } from './bounded-inflate';
 import type { SignedMessage } from './trusted-keys';
 

@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type Control } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { FIELD_SCHEMAS } from '../../../shared/lib/field-schemas';
 import { useAction, type Action } from '../../../shared/lib/use-action';
 import { useRuntime } from '../../../shared/runtime/runtime-context';
@@ -12,7 +12,7 @@ const TRACK_SCHEMA = z.object({ requestNumber: FIELD_SCHEMAS.requestNumber });
 export function useTrackForm(): { control: Control<z.infer<typeof TRACK_SCHEMA>>; submission: Action<[]> } {
   const runtime = useRuntime();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(TRACK_SCHEMA),
+    resolver: standardSchemaResolver(TRACK_SCHEMA),
     defaultValues: { requestNumber: '' },
   });
   const submission = useAction(() =>

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { FIELD_SCHEMAS, type FieldSchema } from '../../../shared/lib/field-schemas';
 import { INPUT_FORMATS, type InputFormat } from '../../../shared/lib/input-formats';
 import type { FieldName, FormDefinition, FormValues, IdentifierKind } from './form-definition';
@@ -81,7 +81,7 @@ export function getFieldNames(definition: FormDefinition<unknown>, isHolder: boo
 export function buildFormSchema(
   fieldNames: FieldName[],
   identifierKind: IdentifierKind | undefined,
-): z.ZodMiniType<FormValues, FormValues> {
+): z.ZodType<FormValues> {
   const getSchema = (name: TextFieldName): FieldSchema =>
     fieldNames.includes(name) ? getTextField(name, identifierKind).schema : z.string();
   return z.object({

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { Schemas } from '../../../shared/api/api-types';
@@ -56,7 +56,7 @@ export function useServiceForm<Outcome>({
     getDefaultValues(holder?.identityNumber ?? initialIdentifier, generateShareCode(runtime.device)),
   );
   const form = useForm({
-    resolver: zodResolver(buildFormSchema(fieldNames, definition.identifierKind)),
+    resolver: standardSchemaResolver(buildFormSchema(fieldNames, definition.identifierKind)),
     defaultValues,
     mode: 'onTouched',
   });

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { FIELD_SCHEMAS } from '../../../shared/lib/field-schemas';
 import { playHaptic } from '../../../shared/lib/haptics';
 import { generateShareCode } from '../../../shared/lib/random';
@@ -28,7 +28,7 @@ export function useShareForm(profile: Profile): { form: UseFormReturn<ShareValue
     preset: getAvailablePresets(profile).find((preset) => preset === requestedPreset) ?? DEFAULT_PRESET,
     shareCode: generateShareCode(runtime.device),
   }));
-  const form = useForm({ resolver: zodResolver(SHARE_SCHEMA), defaultValues, mode: 'onTouched' });
+  const form = useForm({ resolver: standardSchemaResolver(SHARE_SCHEMA), defaultValues, mode: 'onTouched' });
 
   async function createAndShareFile({ kind, preset, shareCode }: ShareValues): Promise<void> {
     const disclosurePreset = kind === 'qr' ? preset : undefined;
