@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
 import { useContext, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
@@ -7,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tone } from '../theme/colors';
 import { ThemeRoot } from '../theme/theme-context';
 import { Appear } from './appear';
-import { Button } from './button';
+import { Button, IconButton } from './button';
 import { IsContentHiddenContext } from './content-visibility';
 import { IconBadge } from './icon';
 import { Text } from './text';
@@ -38,25 +39,19 @@ export function Sheet({ title, body, icon, tone, onClose, children }: SheetProps
     >
       <ThemeRoot>
         <View className="flex-1 justify-end bg-black/60" style={{ paddingTop: insets.top }}>
-          <Pressable
-            role="button"
-            aria-label={t('common.close')}
-            onPress={onClose}
-            className="min-h-11 flex-1"
-          />
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="min-h-11 flex-1" />
           <Appear offset={80} style={{ flexShrink: 1 }}>
             <View className="shrink rounded-t-card bg-surface">
-              <View className="my-2.5 h-1 w-10 self-center rounded-full bg-border" />
               <ScrollView
                 contentContainerStyle={{
                   gap: 12,
                   padding: 20,
-                  paddingTop: 8,
+                  paddingTop: 24,
                   paddingBottom: insets.bottom + 20,
                 }}
               >
                 {icon ? <IconBadge icon={icon} tone={tone} /> : null}
-                <Text role="heading" variant="heading" isCentered>
+                <Text role="heading" variant="heading" isCentered className={icon ? '' : 'px-9'}>
                   {title}
                 </Text>
                 {body ? (
@@ -66,6 +61,9 @@ export function Sheet({ title, body, icon, tone, onClose, children }: SheetProps
                 ) : null}
                 {children}
               </ScrollView>
+              <View className="absolute end-3 top-3.5">
+                <IconButton icon={X} color="muted" label={t('common.close')} onPress={onClose} />
+              </View>
             </View>
           </Appear>
         </View>

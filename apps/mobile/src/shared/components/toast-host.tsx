@@ -20,7 +20,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View className="pointer-events-none absolute inset-x-5" style={{ top: top + 66 }}>
+    <View className="pointer-events-none absolute inset-x-3" style={{ top: top + 8 }}>
       <Appear offset={-16} style={{ borderRadius: 16, boxShadow: '0 8px 24px rgba(6, 12, 23, 0.25)' }}>
         <Notice tone={toast.tone} message={toast.message} />
       </Appear>

@@ -2,9 +2,9 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Countdown } from '../../../shared/components/countdown';
-import { EmptyState } from '../../../shared/components/empty-state';
 import { Header } from '../../../shared/components/header';
 import { Screen } from '../../../shared/components/screen';
+import { ScreenMessage } from '../../../shared/components/screen-message';
 import { useIsBefore } from '../../../shared/lib/use-clock';
 import { usePinState, useRuntime } from '../../../shared/runtime/runtime-context';
 import { useToastAction } from '../../../shared/runtime/use-toast';
@@ -52,7 +52,7 @@ export function PinScreen({
   return (
     <Screen header={<Header />}>
       {isLockedOut ? (
-        <EmptyState
+        <ScreenMessage
           icon={Hourglass}
           tone="danger"
           title={t('pin.lockedTitle')}
@@ -60,7 +60,7 @@ export function PinScreen({
         >
           {isExhausted ? null : <Countdown deadlineMs={record.lockedUntil} color="danger" />}
           <ForgotPinButton />
-        </EmptyState>
+        </ScreenMessage>
       ) : (
         <PinEntry
           title={title}

@@ -6,9 +6,9 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/button';
-import { EmptyState, ErrorState } from '../../../shared/components/empty-state';
 import { Header } from '../../../shared/components/header';
 import { Screen, ScreenFrame, useContentPadding } from '../../../shared/components/screen';
+import { ScreenMessage, ErrorScreenMessage } from '../../../shared/components/screen-message';
 import { ListSkeleton } from '../../../shared/components/skeleton';
 import { useIsOnline } from '../../../shared/runtime/runtime-context';
 import { CentreRow } from '../components/centre-row';
@@ -28,10 +28,10 @@ export function CentresScreen(): ReactElement {
   function renderEmptyList(): ReactElement {
     if (search.isLoading) return <ListSkeleton />;
     if (search.centres)
-      return <EmptyState icon={Search} title={t('centres.emptyTitle')} body={t('centres.emptyBody')} />;
-    if (search.error) return <ErrorState error={search.error} onRetry={search.retry} />;
+      return <ScreenMessage icon={Search} title={t('centres.emptyTitle')} body={t('centres.emptyBody')} />;
+    if (search.error) return <ErrorScreenMessage error={search.error} onRetry={search.retry} />;
     return originState.isPinCodeMode ? (
-      <EmptyState icon={MapPin} title={t('centres.pinCodeTitle')} body={t('centres.pinCodeBody')} />
+      <ScreenMessage icon={MapPin} title={t('centres.pinCodeTitle')} body={t('centres.pinCodeBody')} />
     ) : (
       <ListSkeleton />
     );
@@ -40,21 +40,21 @@ export function CentresScreen(): ReactElement {
   if (!isOnline && !search.cache) {
     return (
       <Screen header={header}>
-        <EmptyState icon={WifiOff} tone="warning" body={t('errors.offline')} />
+        <ScreenMessage icon={WifiOff} tone="warning" body={t('errors.offline')} />
       </Screen>
     );
   }
   if (isOnline && originState.permission.status === 'notAsked' && !originState.isPinCodeMode) {
     return (
       <Screen header={header}>
-        <EmptyState icon={MapPin} title={t('centres.permissionTitle')} body={t('centres.permissionBody')}>
+        <ScreenMessage icon={MapPin} title={t('centres.permissionTitle')} body={t('centres.permissionBody')}>
           <Button
             icon={LocateFixed}
             label={t('centres.useLocation')}
             onPress={originState.switchToLocation}
           />
           <Button variant="link" label={t('centres.usePinCode')} onPress={originState.switchToPinCode} />
-        </EmptyState>
+        </ScreenMessage>
       </Screen>
     );
   }

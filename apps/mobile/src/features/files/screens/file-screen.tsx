@@ -5,9 +5,9 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CopyableValue } from '../../../shared/components/copyable-value';
-import { EmptyState } from '../../../shared/components/empty-state';
 import { Hint } from '../../../shared/components/notice';
 import { Screen } from '../../../shared/components/screen';
+import { ScreenMessage } from '../../../shared/components/screen-message';
 import { SubmitButton } from '../../../shared/components/submit-button';
 import { useDateFormat } from '../../../shared/i18n/use-date-format';
 import { useAction } from '../../../shared/lib/use-action';
@@ -32,7 +32,7 @@ export function FileScreen({ header, fileId, typedShareCode }: FileScreenProps):
   if (!shareFile) {
     return (
       <Screen header={header}>
-        <EmptyState
+        <ScreenMessage
           icon={Hourglass}
           tone="muted"
           title={t('files.expiredTitle')}
@@ -54,14 +54,16 @@ export function FileScreen({ header, fileId, typedShareCode }: FileScreenProps):
         />
       }
     >
-      <EmptyState
+      <ScreenMessage
         icon={FileCheck}
         tone="success"
         title={t('files.readyTitle')}
         body={t('files.readyBody', { time: formatDateTime(getShareFileExpiry(shareFile)) })}
-      />
-      {shareCode ? <CopyableValue label={t('fields.shareCode')} value={shareCode} /> : null}
-      <Hint icon={KeyRound} message={t(shareCode ? 'files.shareCodeHint' : 'files.shareCodeNotKept')} />
+        isWide
+      >
+        {shareCode ? <CopyableValue label={t('fields.shareCode')} value={shareCode} /> : null}
+        <Hint icon={KeyRound} message={t(shareCode ? 'files.shareCodeHint' : 'files.shareCodeNotKept')} />
+      </ScreenMessage>{' '}
     </Screen>
   );
 }

@@ -13,11 +13,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../shared/api/api-types';
 import { Chip } from '../../../shared/components/chip';
-import { EmptyState, ErrorState } from '../../../shared/components/empty-state';
 import { Header } from '../../../shared/components/header';
 import { Hint } from '../../../shared/components/notice';
 import { Row } from '../../../shared/components/row';
 import { Screen } from '../../../shared/components/screen';
+import { ScreenMessage, ErrorScreenMessage } from '../../../shared/components/screen-message';
 import { ListSkeleton } from '../../../shared/components/skeleton';
 import { useDateFormat } from '../../../shared/i18n/use-date-format';
 import { useRuntime } from '../../../shared/runtime/runtime-context';
@@ -62,10 +62,10 @@ function AuthenticationList({ profile }: ProfileProps): ReactElement {
     gcTime: 0,
   });
 
-  if (error && !isFetching) return <ErrorState error={error} onRetry={refetch} />;
+  if (error && !isFetching) return <ErrorScreenMessage error={error} onRetry={refetch} />;
   if (!data) return <ListSkeleton />;
   if (data.length === 0)
-    return <EmptyState icon={History} title={t('history.emptyTitle')} body={t('history.emptyBody')} />;
+    return <ScreenMessage icon={History} title={t('history.emptyTitle')} body={t('history.emptyBody')} />;
   return (
     <>
       <Hint icon={ShieldAlert} message={t('history.hint')} />

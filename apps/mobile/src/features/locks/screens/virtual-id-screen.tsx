@@ -5,11 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../shared/components/button';
-import { EmptyState, ErrorState } from '../../../shared/components/empty-state';
 import { Header } from '../../../shared/components/header';
 import { ErrorNotice } from '../../../shared/components/notice';
 import { RetryNotice } from '../../../shared/components/retry-notice';
 import { Screen } from '../../../shared/components/screen';
+import { ScreenMessage, ErrorScreenMessage } from '../../../shared/components/screen-message';
 import { ConfirmationSheet } from '../../../shared/components/sheet';
 import { Skeleton } from '../../../shared/components/skeleton';
 import { useAction } from '../../../shared/lib/use-action';
@@ -47,7 +47,7 @@ export function VirtualIdScreen({ profile }: ProfileProps): ReactElement {
         {profile.isRevoked ? (
           <RevokedNotice profile={profile} />
         ) : (
-          <ErrorState error={query.error} onRetry={query.refetch} />
+          <ErrorScreenMessage error={query.error} onRetry={query.refetch} />
         )}
       </Screen>
     );
@@ -67,14 +67,15 @@ export function VirtualIdScreen({ profile }: ProfileProps): ReactElement {
       }
     >
       <RetryNotice error={query.error} onRetry={query.refetch} />
-      <EmptyState icon={KeyRound} body={t('services.hints.virtualId')} />
-      {profile.virtualId ? (
-        <VirtualIdValue virtualId={profile.virtualId} />
-      ) : (
-        <Skeleton>
-          <View className="h-[68px] rounded-field bg-border" />
-        </Skeleton>
-      )}
+      <ScreenMessage icon={KeyRound} body={t('services.hints.virtualId')} isWide>
+        {profile.virtualId ? (
+          <VirtualIdValue virtualId={profile.virtualId} />
+        ) : (
+          <Skeleton>
+            <View className="h-[68px] rounded-field bg-border" />
+          </Skeleton>
+        )}
+      </ScreenMessage>
       {isConfirming ? (
         <ConfirmationSheet
           icon={RefreshCw}

@@ -2,17 +2,17 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Countdown } from '../../../shared/components/countdown';
-import { EmptyState } from '../../../shared/components/empty-state';
 import { Header } from '../../../shared/components/header';
 import { Screen } from '../../../shared/components/screen';
+import { ScreenMessage } from '../../../shared/components/screen-message';
 
 export function BlockedScreen({ title, endTimeMs }: { title: string; endTimeMs: number }): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<Header title={title} />}>
-      <EmptyState icon={Hourglass} tone="danger" title={t('otp.blockedTitle')} body={t('otp.blockedBody')}>
+      <ScreenMessage icon={Hourglass} tone="danger" title={t('otp.blockedTitle')} body={t('otp.blockedBody')}>
         <Countdown deadlineMs={endTimeMs} color="danger" />
-      </EmptyState>
+      </ScreenMessage>
     </Screen>
   );
 }

@@ -7,10 +7,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button, IconButton } from '../../../shared/components/button';
-import { EmptyState } from '../../../shared/components/empty-state';
 import { TabHeader } from '../../../shared/components/header';
 import { Hint } from '../../../shared/components/notice';
 import { Screen } from '../../../shared/components/screen';
+import { ScreenMessage } from '../../../shared/components/screen-message';
 import type { Profile } from '../../../shared/storage/records';
 import { DeleteProfileSheet } from '../components/delete-profile-sheet';
 import { IdentityCard } from '../components/identity-card';
@@ -31,9 +31,9 @@ export function ProfilesScreen(): ReactElement {
   if (profiles.length === 0) {
     return (
       <Screen isTab header={header}>
-        <EmptyState icon={IdCard} title={t('profiles.emptyTitle')} body={t('profiles.emptyBody')}>
+        <ScreenMessage icon={IdCard} title={t('profiles.emptyTitle')} body={t('profiles.emptyBody')}>
           <Button icon={Plus} label={t('profiles.add')} onPress={openRegistration} />
-        </EmptyState>
+        </ScreenMessage>
       </Screen>
     );
   }

@@ -4,9 +4,9 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/button';
-import { EmptyState } from '../../../shared/components/empty-state';
 import { Header } from '../../../shared/components/header';
 import { Screen } from '../../../shared/components/screen';
+import { ScreenMessage } from '../../../shared/components/screen-message';
 import { usePermission } from '../../../shared/runtime/use-permission';
 import { Viewfinder } from '../components/viewfinder';
 import { useImageScan } from '../lib/use-image-scan';
@@ -45,19 +45,24 @@ export function ScanScreen(): ReactElement {
   return (
     <Screen header={<Header title={t('scan.title')} />}>
       {permission.status === 'notAsked' ? (
-        <EmptyState icon={CameraIcon} title={t('scan.permissionTitle')} body={t('scan.permissionBody')}>
+        <ScreenMessage icon={CameraIcon} title={t('scan.permissionTitle')} body={t('scan.permissionBody')}>
           <Button label={t('scan.allow')} onPress={permission.request} />
           {pickImageButton}
-        </EmptyState>
+        </ScreenMessage>
       ) : null}
       {permission.status === 'denied' ? (
-        <EmptyState icon={CameraOff} tone="warning" title={t('scan.deniedTitle')} body={t('scan.deniedBody')}>
+        <ScreenMessage
+          icon={CameraOff}
+          tone="warning"
+          title={t('scan.deniedTitle')}
+          body={t('scan.deniedBody')}
+        >
           <Button label={t('common.openSettings')} onPress={permission.openSettings} />
           {pickImageButton}
-        </EmptyState>
+        </ScreenMessage>
       ) : null}
       {permission.status === 'granted' ? (
-        <EmptyState
+        <ScreenMessage
           icon={CameraOff}
           tone="danger"
           title={t('scan.cameraFailedTitle')}
@@ -65,7 +70,7 @@ export function ScanScreen(): ReactElement {
         >
           <Button label={t('common.retry')} onPress={() => setHasCameraFailed(false)} />
           {pickImageButton}
-        </EmptyState>
+        </ScreenMessage>
       ) : null}
     </Screen>
   );

@@ -7,10 +7,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../../shared/components/button';
-import { EmptyState } from '../../../shared/components/empty-state';
 import { TabHeader } from '../../../shared/components/header';
 import { RetryNotice } from '../../../shared/components/retry-notice';
 import { Screen, ScreenFrame, useContentPadding } from '../../../shared/components/screen';
+import { ScreenMessage } from '../../../shared/components/screen-message';
 import { ConfirmationSheet } from '../../../shared/components/sheet';
 import { useRuntime, useStoredData } from '../../../shared/runtime/runtime-context';
 import { useRetryableAction, useToastAction } from '../../../shared/runtime/use-toast';
@@ -56,9 +56,9 @@ export function RequestsScreen(): ReactElement {
   if (!expandedRequest) {
     return (
       <Screen isTab header={header}>
-        <EmptyState icon={Inbox} title={t('requests.emptyTitle')} body={t('requests.emptyBody')}>
+        <ScreenMessage icon={Inbox} title={t('requests.emptyTitle')} body={t('requests.emptyBody')}>
           <Button variant="soft" label={t('requests.track')} onPress={openTracking} />
-        </EmptyState>
+        </ScreenMessage>
       </Screen>
     );
   }

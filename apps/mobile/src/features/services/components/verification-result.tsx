@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../shared/api/api-types';
 import { DetailList } from '../../../shared/components/detail-list';
-import { EmptyState } from '../../../shared/components/empty-state';
 import { Panel } from '../../../shared/components/panel';
+import { ScreenMessage } from '../../../shared/components/screen-message';
 import { formatMaskedContact } from '../../../shared/lib/format';
 
 function getVerdict({
@@ -26,12 +26,12 @@ export function VerificationResult({
   const verdict = getVerdict(verification);
   const isPositive = verdict === 'active' || verdict === 'contactMatches';
   return (
-    <>
-      <EmptyState
-        icon={isPositive ? BadgeCheck : CircleX}
-        tone={isPositive ? 'success' : 'danger'}
-        title={t([`services.verification.${verdict}`, 'errors.unknown'])}
-      />
+    <ScreenMessage
+      icon={isPositive ? BadgeCheck : CircleX}
+      tone={isPositive ? 'success' : 'danger'}
+      title={t([`services.verification.${verdict}`, 'errors.unknown'])}
+      isWide
+    >
       {ageBand || state || mobileMasked ? (
         <Panel className="py-2">
           <DetailList
@@ -47,6 +47,6 @@ export function VerificationResult({
           />
         </Panel>
       ) : null}
-    </>
+    </ScreenMessage>
   );
 }

@@ -7,8 +7,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/button';
 import { CopyableValue } from '../../../shared/components/copyable-value';
-import { EmptyState } from '../../../shared/components/empty-state';
 import { Screen } from '../../../shared/components/screen';
+import { ScreenMessage } from '../../../shared/components/screen-message';
 import { formatMaskedContact, formatRequestNumber } from '../../../shared/lib/format';
 import { goBack } from '../../../shared/lib/navigation';
 import { FileScreen } from '../../files/screens/file-screen';
@@ -22,25 +22,25 @@ function OutcomeSummary({ outcome }: { outcome: Exclude<ServiceOutcome, { kind: 
   switch (outcome.kind) {
     case 'order':
       return (
-        <>
-          <EmptyState
-            icon={CircleCheck}
-            tone="success"
-            title={t('services.submittedTitle')}
-            body={t('services.submittedBody')}
-          />
+        <ScreenMessage
+          icon={CircleCheck}
+          tone="success"
+          title={t('services.submittedTitle')}
+          body={t('services.submittedBody')}
+          isWide
+        >
           <CopyableValue
             label={t('fields.requestNumber')}
             value={outcome.requestNumber}
             displayValue={formatRequestNumber(outcome.requestNumber)}
           />
-        </>
+        </ScreenMessage>
       );
     case 'verification':
       return <VerificationResult verification={outcome.verification} />;
     case 'retrieval':
       return (
-        <EmptyState
+        <ScreenMessage
           icon={Send}
           tone="success"
           title={t('services.retrievedTitle')}
@@ -49,15 +49,14 @@ function OutcomeSummary({ outcome }: { outcome: Exclude<ServiceOutcome, { kind: 
       );
     case 'virtualId':
       return (
-        <>
-          <EmptyState icon={KeyRound} tone="success" body={t('services.hints.virtualId')} />
+        <ScreenMessage icon={KeyRound} tone="success" body={t('services.hints.virtualId')} isWide>
           <VirtualIdValue virtualId={outcome.virtualId} />
-        </>
+        </ScreenMessage>
       );
     case 'numberLock': {
       const isLocked = outcome.numberLock === 'locked';
       return (
-        <EmptyState
+        <ScreenMessage
           icon={isLocked ? Lock : LockOpen}
           tone="success"
           title={t(isLocked ? 'locks.numberLocked' : 'locks.numberUnlocked')}

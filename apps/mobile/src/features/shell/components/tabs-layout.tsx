@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -10,6 +11,7 @@ import { Icon } from '../../../shared/components/icon';
 import { TAB_BAR_HEIGHT } from '../../../shared/components/screen';
 import { Text } from '../../../shared/components/text';
 import { playHaptic } from '../../../shared/lib/haptics';
+import { useColors } from '../../../shared/theme/theme-context';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.home', icon: House },
@@ -59,9 +61,29 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   );
 }
 
+/** Fades scrolling content out under the floating bar. */
+function TabBarBackdrop({ height }: { height: number }): ReactElement {
+  const { background } = useColors();
+  return (
+    <LinearGradient
+      colors={[`${background}00`, background]}
+      locations={[0, 0.7]}
+      style={{ position: 'absolute', start: 0, end: 0, bottom: 0, height, pointerEvents: 'none' }}
+    />
+  );
+}
+
 export function TabsLayout(): ReactElement {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <>
+          <TabBarBackdrop height={props.insets.bottom + TAB_BAR_HEIGHT + 28} />
+          <TabBar {...props} />
+        </>
+      )}
+    >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
       ))}

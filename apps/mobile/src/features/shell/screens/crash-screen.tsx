@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../shared/components/button';
-import { EmptyState } from '../../../shared/components/empty-state';
+import { ScreenMessage } from '../../../shared/components/screen-message';
 import { ThemeRoot } from '../../../shared/theme/theme-context';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
@@ -12,14 +12,14 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <ThemeRoot>
       <View className="flex-1 bg-background p-5">
-        <EmptyState
+        <ScreenMessage
           icon={CircleAlert}
           tone="danger"
           title={t('shell.crashTitle')}
           body={t('shell.crashBody')}
         >
           <Button label={t('common.retry')} onPress={retry} />
-        </EmptyState>
+        </ScreenMessage>
       </View>
     </ThemeRoot>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from '../../../shared/components/button';
-import { EmptyState } from '../../../shared/components/empty-state';
+import { ScreenMessage } from '../../../shared/components/screen-message';
 import { ThemeRoot } from '../../../shared/theme/theme-context';
 import { DeleteAllSheet } from '../../settings/components/delete-all-sheet';
 
@@ -21,7 +21,7 @@ export function LaunchFailureScreen({ onRetry, onErase }: LaunchFailureScreenPro
     <SafeAreaProvider>
       <ThemeRoot>
         <ScrollView className="bg-background" contentContainerStyle={{ flexGrow: 1, padding: 20 }}>
-          <EmptyState
+          <ScreenMessage
             icon={HardDrive}
             tone="danger"
             title={t('shell.launchFailedTitle')}
@@ -29,7 +29,7 @@ export function LaunchFailureScreen({ onRetry, onErase }: LaunchFailureScreenPro
           >
             <Button label={t('common.retry')} onPress={onRetry} />
             <Button variant="link" label={t('settings.deleteAll')} onPress={() => setIsConfirming(true)} />
-          </EmptyState>
+          </ScreenMessage>
         </ScrollView>
         {isConfirming ? <DeleteAllSheet onDelete={onErase} onClose={() => setIsConfirming(false)} /> : null}
       </ThemeRoot>

@@ -14,15 +14,24 @@ import { Guilloche } from './guilloche';
 import { IconBadge } from './icon';
 import { Text } from './text';
 
-interface EmptyStateProps extends PropsWithChildren {
+interface ScreenMessageProps extends PropsWithChildren {
   icon: LucideIcon;
   tone?: Tone;
   title?: string;
   body?: string;
+  /** Gives `children` the full width, for a result instead of actions. */
+  isWide?: boolean;
 }
 
 /** Fills the free space of a screen with one message. `children` are its actions. */
-export function EmptyState({ icon, tone = 'primary', title, body, children }: EmptyStateProps): ReactElement {
+export function ScreenMessage({
+  icon,
+  tone = 'primary',
+  title,
+  body,
+  isWide,
+  children,
+}: ScreenMessageProps): ReactElement {
   const colors = useColors();
   useAnnouncement(title ?? body);
   return (
@@ -43,22 +52,32 @@ export function EmptyState({ icon, tone = 'primary', title, body, children }: Em
           {body}
         </Text>
       ) : null}
-      {children ? <View className="mt-3 min-w-[240px] max-w-full gap-2">{children}</View> : null}
+      {children ? (
+        <View className={`mt-4 ${isWide ? 'w-full gap-4' : 'min-w-[240px] max-w-full gap-2'}`}>
+          {children}
+        </View>
+      ) : null}
     </View>
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+export function ErrorScreenMessage({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = getErrorCode(error) === 'offline';
   return (
-    <EmptyState
+    <ScreenMessage
       icon={isOffline ? WifiOff : CircleAlert}
       tone={isOffline ? 'warning' : 'danger'}
       body={getErrorMessage(error)}
     >
       <Button variant="soft" label={t('common.retry')} onPress={onRetry} />
-    </EmptyState>
+    </ScreenMessage>
   );
 }
