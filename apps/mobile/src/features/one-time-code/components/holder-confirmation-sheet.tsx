@@ -45,6 +45,8 @@ export function HolderConfirmationSheet({
   const error = getErrorCode(confirmation.error) === 'totp_consumed' ? undefined : confirmation.error;
   const retryChannel = isTransientError(error) ? channel : 'totp';
   const isWaiting = waitSeconds > 0 && retryChannel === 'totp';
+  // An unanswered attempt may have been applied, and an SMS challenge would apply it a second time.
+  const isSmsOffered = !(isTransientError(error) && channel === 'totp');
 
   return (
     <Sheet {...sheet} onClose={() => !confirmation.isPending && sheet.onClose()}>
@@ -59,12 +61,14 @@ export function HolderConfirmationSheet({
         hasOfflineBanner={false}
         errorAction={renderErrorAction?.(error)}
       />
-      <Button
-        variant="link"
-        label={t('otp.useSms')}
-        onPress={() => confirmation.run('sms')}
-        isLoading={confirmation.isPending && channel === 'sms'}
-      />
+      {isSmsOffered ? (
+        <Button
+          variant="link"
+          label={t('otp.useSms')}
+          onPress={() => confirmation.run('sms')}
+          isLoading={confirmation.isPending && channel === 'sms'}
+        />
+      ) : null}
     </Sheet>
   );
 }

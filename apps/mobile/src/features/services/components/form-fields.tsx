@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormInput } from '../../../shared/components/form-input';
 import { SwitchRow } from '../../../shared/components/row';
 import { SegmentedControl } from '../../../shared/components/segmented-control';
+import { isValidVirtualId } from '../../../shared/lib/identity-number';
 import { CaptchaImage } from '../../one-time-code/components/captcha-image';
 import type { FieldName, FormDefinition, FormValues } from '../lib/form-definition';
 import { getTextField, isTextFieldName, type TextFieldName } from '../lib/form-fields';
@@ -17,9 +18,15 @@ interface FieldProps {
 
 const SWITCH_ICONS = { isMasked: EyeOff, regenerate: RefreshCw };
 
-function SwitchField({ control, name }: FieldProps & { name: keyof typeof SWITCH_ICONS }): ReactElement {
+function SwitchField({
+  control,
+  name,
+}: FieldProps & { name: keyof typeof SWITCH_ICONS }): ReactElement | null {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name }).field;
+  // A document that is requested by virtual ID is always masked.
+  const isByVirtualId = useWatch({ control, name: 'residentIdentifier', compute: isValidVirtualId });
+  if (name === 'isMasked' && isByVirtualId) return null;
   return (
     <SwitchRow
       icon={SWITCH_ICONS[name]}
