@@ -103,24 +103,27 @@ func (s store) scanEntries(
 }
 
 // insertRecords writes one transaction for each batch. A repeated ID replaces the stored row.
-func (s store) insertRecords(ctx context.Context, records []record) error {
+func (s store) insertRecords(records []record) error {
 	// In key order, a batch changes fewer database pages.
 	slices.SortFunc(records, func(first, second record) int { return cmp.Compare(first.HilbertKey, second.HilbertKey) })
-	err := s.db.Writer(ctx).Clauses(clause.Insert{Modifier: "OR REPLACE"}).CreateInBatches(records, writeBatchSize).Error
-	if err != nil {
-		return fmt.Errorf("insert centres: %w", err)
+	for batch := range slices.Chunk(records, writeBatchSize) {
+		err := s.db.Write(func(tx *gorm.DB) error { return tx.Clauses(clause.Insert{Modifier: "OR REPLACE"}).Create(batch).Error })
+		if err != nil {
+			return fmt.Errorf("insert centres: %w", err)
+		}
 	}
 	return nil
 }
 
 func (s store) deleteGeneration(ctx context.Context, generation int64) error {
-	for ctx.Err() == nil {
-		result := s.db.Writer(ctx).Exec(deleteBatchSQL, map[string]any{"generation": generation, "limit": writeBatchSize})
-		if result.Error != nil {
-			return fmt.Errorf("delete centre generation %d: %w", generation, result.Error)
-		}
-		if result.RowsAffected == 0 {
-			return nil
+	for hasRows := true; hasRows && ctx.Err() == nil; {
+		err := s.db.Write(func(tx *gorm.DB) error {
+			result := tx.Exec(deleteBatchSQL, map[string]any{"generation": generation, "limit": writeBatchSize})
+			hasRows = result.RowsAffected > 0
+			return result.Error
+		})
+		if err != nil {
+			return fmt.Errorf("delete centre generation %d: %w", generation, err)
 		}
 	}
 	return ctx.Err()
@@ -135,8 +138,8 @@ func (s store) getActiveGeneration(ctx context.Context) (int64, error) {
 	return generation, nil
 }
 
-func (s store) setActiveGeneration(ctx context.Context, generation int64) error {
-	err := s.db.Writer(ctx).Transaction(func(tx *gorm.DB) error {
+func (s store) setActiveGeneration(generation int64) error {
+	err := s.db.Write(func(tx *gorm.DB) error {
 		if err := tx.Exec("DELETE FROM centre_generations").Error; err != nil {
 			return err
 		}

@@ -32,7 +32,7 @@ func (d *Directory) SyncCentres(ctx context.Context) error {
 	if len(index.leaves) == 0 {
 		return errors.New("sync centres: the authority listed no centre")
 	}
-	if err := d.store.setActiveGeneration(ctx, generation); err != nil {
+	if err := d.store.setActiveGeneration(generation); err != nil {
 		return err
 	}
 
@@ -54,7 +54,7 @@ func (d *Directory) importPages(ctx context.Context, generation int64) error {
 		for index, centre := range page.Centres {
 			records[index] = newRecord(generation, centre)
 		}
-		if err := d.store.insertRecords(ctx, records); err != nil {
+		if err := d.store.insertRecords(records); err != nil {
 			return err
 		}
 		if cursor = page.NextCursor; cursor == "" {

@@ -7,6 +7,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"mohar/server/dev/fixture"
 	"mohar/server/internal/authority"
@@ -106,19 +107,19 @@ func TestCentreThatIsListedAtTwoPositionsAppearsOnce(t *testing.T) {
 	assert.Equal(t, []string{"current"}, searchIDs(t, directory, cityQuery))
 }
 
-func TestSyncHoldsNoWriterConnectionWhileItWaitsForAPage(t *testing.T) {
+func TestSyncDoesNotBlockOtherWritesWhileItWaitsForAPage(t *testing.T) {
 	db := openDatabase(t)
-	connectionsInUse := -1
+	hasWritten := false
 	source := newTwoPageSource(func(*authority.CentrePage) error {
-		pool, err := db.Writer(t.Context()).DB()
-		require.NoError(t, err)
-		connectionsInUse = pool.Stats().InUse
-		return nil
+		return db.Write(func(*gorm.DB) error {
+			hasWritten = true
+			return nil
+		})
 	})
 
 	syncDirectory(t, db, &source)
 
-	assert.Zero(t, connectionsInUse)
+	assert.True(t, hasWritten)
 }
 
 func TestSearchesDuringSyncsSeeACompleteGeneration(t *testing.T) {

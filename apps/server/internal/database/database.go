@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"net/url"
 	"runtime"
+	"sync"
 
 	"github.com/mattn/go-sqlite3"
 	"github.com/pressly/goose/v3"
@@ -24,12 +25,16 @@ const (
 )
 
 // Database is an open, migrated SQLite database.
-//
-// Statements ignore the cancellation of their context: they are short, and a client that
-// disconnects must not be able to undo a write such as a counted failure.
 type Database struct {
-	writer *gorm.DB
 	reader *gorm.DB
+	// writer is used by runWriter only.
+	writer *gorm.DB
+	writes chan *pendingWrite
+
+	// closed ends the workers.
+	closed      <-chan struct{}
+	stopWorkers context.CancelFunc
+	workers     sync.WaitGroup
 }
 
 // Open opens or creates the database file at path and applies the pending migrations.
@@ -38,43 +43,29 @@ func Open(ctx context.Context, path string) (*Database, error) {
 	if err != nil {
 		return nil, err
 	}
-	if err := applyMigrations(ctx, writer); err != nil {
+	if err := errors.Join(writer.Exec(autoCheckpointPragma).Error, applyMigrations(ctx, writer)); err != nil {
 		return nil, errors.Join(fmt.Errorf("migrate database %s: %w", path, err), closePool(writer))
 	}
 	reader, err := openPool(path, readerOptions, runtime.GOMAXPROCS(0))
 	if err != nil {
 		return nil, errors.Join(err, closePool(writer))
 	}
-	return &Database{writer: writer, reader: reader}, nil
+	workerContext, stopWorkers := context.WithCancel(context.WithoutCancel(ctx))
+	d := &Database{reader: reader, writer: writer, writes: make(chan *pendingWrite), closed: workerContext.Done(), stopWorkers: stopWorkers}
+	d.workers.Go(d.runWriter)
+	d.workers.Go(d.runCheckpoints)
+	return d, nil
 }
 
-// Reader returns a session on the read-only pool.
+// Reader returns a session on the read-only pool. Its statements are short, so they ignore the cancellation of ctx.
 func (d *Database) Reader(ctx context.Context) *gorm.DB {
 	return d.reader.WithContext(context.WithoutCancel(ctx))
 }
 
-// Writer returns a session on the only writer connection, so its transactions never interleave.
-// A commit survives a crash of the process, but the latest ones may not survive a power cut.
-func (d *Database) Writer(ctx context.Context) *gorm.DB {
-	return d.writer.WithContext(context.WithoutCancel(ctx))
-}
-
-// WriteDurably runs write in a transaction whose commit also survives a power cut.
-func (d *Database) WriteDurably(ctx context.Context, write func(tx *gorm.DB) error) error {
-	return d.Writer(ctx).Connection(func(pinned *gorm.DB) (err error) {
-		connection := pinned.Session(&gorm.Session{NewDB: true})
-		if err := connection.Exec("PRAGMA synchronous = FULL").Error; err != nil {
-			return fmt.Errorf("enable synchronous commits: %w", err)
-		}
-		defer func() {
-			err = errors.Join(err, connection.Exec("PRAGMA synchronous = NORMAL").Error)
-		}()
-		return connection.Transaction(write)
-	})
-}
-
-// Close closes every connection.
+// Close waits for the transaction in progress, and closes every connection.
 func (d *Database) Close() error {
+	d.stopWorkers()
+	d.workers.Wait()
 	return errors.Join(closePool(d.reader), closePool(d.writer))
 }
 
@@ -83,7 +74,7 @@ func (d *Database) Close() error {
 func IsUnavailable(err error) bool {
 	sqliteError, ok := errors.AsType[sqlite3.Error](err)
 	if !ok {
-		return false
+		return errors.Is(err, errWriterUnavailable)
 	}
 	switch sqliteError.Code {
 	case sqlite3.ErrBusy, sqlite3.ErrLocked, sqlite3.ErrReadonly, sqlite3.ErrFull, sqlite3.ErrIoErr, sqlite3.ErrCantOpen:

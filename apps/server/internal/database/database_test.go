@@ -1,10 +1,13 @@
 package database_test
 
 import (
-	"context"
+	"bytes"
 	"errors"
+	"fmt"
+	"os"
 	"path/filepath"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -18,8 +21,9 @@ import (
 const (
 	synchronousNormal = 1
 	synchronousFull   = 2
-	insertCounter     = "INSERT INTO failure_counters VALUES (x'01', 1, 1)"
 )
+
+var errWriteFailed = errors.New("write failed")
 
 func openDatabase(t *testing.T) *database.Database {
 	t.Helper()
@@ -35,40 +39,73 @@ func queryInt(t *testing.T, session *gorm.DB, query string) (result int) {
 	return result
 }
 
+func insertCounter(tx *gorm.DB, key int) error {
+	return tx.Exec("INSERT INTO failure_counters VALUES (CAST(? AS BLOB), 1, 1)", key).Error
+}
+
+func countCounters(t *testing.T, db *database.Database) int {
+	t.Helper()
+	return queryInt(t, db.Reader(t.Context()), "SELECT COUNT(*) FROM failure_counters")
+}
+
 func TestOnlyDurableWritesCommitWithSynchronousFull(t *testing.T) {
 	db := openDatabase(t)
+	var mode int
+	readMode := func(tx *gorm.DB) error { return tx.Raw("PRAGMA synchronous").Scan(&mode).Error }
 
 	// The second round runs the statements from the driver's cache.
 	for range 2 {
-		require.NoError(t, db.WriteDurably(t.Context(), func(tx *gorm.DB) error {
-			assert.Equal(t, synchronousFull, queryInt(t, tx, "PRAGMA synchronous"))
-			return nil
-		}))
+		require.NoError(t, db.WriteDurably(readMode))
+		assert.Equal(t, synchronousFull, mode)
 
-		assert.Equal(t, synchronousNormal, queryInt(t, db.Writer(t.Context()), "PRAGMA synchronous"))
+		require.NoError(t, db.Write(readMode))
+		assert.Equal(t, synchronousNormal, mode)
 	}
 }
 
 func TestFailedDurableWriteIsRolledBack(t *testing.T) {
 	db := openDatabase(t)
-	expectedError := errors.New("write failed")
 
-	err := db.WriteDurably(t.Context(), func(tx *gorm.DB) error { return errors.Join(tx.Exec(insertCounter).Error, expectedError) })
+	err := db.WriteDurably(func(tx *gorm.DB) error { return errors.Join(insertCounter(tx, 1), errWriteFailed) })
 
-	require.ErrorIs(t, err, expectedError)
-	assert.Zero(t, queryInt(t, db.Reader(t.Context()), "SELECT COUNT(*) FROM failure_counters"))
+	require.ErrorIs(t, err, errWriteFailed)
+	assert.Zero(t, countCounters(t, db))
 }
 
-func TestCancelledRequestStillWrites(t *testing.T) {
+func TestPanicInAWriteIsAnErrorAndIsRolledBack(t *testing.T) {
 	db := openDatabase(t)
-	ctx, cancel := context.WithCancel(t.Context())
-	cancel()
 
-	require.NoError(t, db.Writer(ctx).Exec(insertCounter).Error)
+	err := db.Write(func(tx *gorm.DB) error { panic(fmt.Sprint("defect after insert: ", insertCounter(tx, 1))) })
+
+	require.ErrorContains(t, err, "defect after insert: <nil>")
+	assert.Zero(t, countCounters(t, db))
+}
+
+func TestWriteAfterCloseIsServiceUnavailable(t *testing.T) {
+	db := openDatabase(t)
+	require.NoError(t, db.Close())
+
+	err := db.Write(func(tx *gorm.DB) error { return insertCounter(tx, 1) })
+
+	assert.True(t, apierror.HasCode(err, api.ErrorCodeServiceUnavailable), err)
+}
+
+func TestCommittedRowsReachTheDatabaseFileInTheBackground(t *testing.T) {
+	path := filepath.Join(t.TempDir(), "checkpoint.db")
+	db, err := database.Open(t.Context(), path)
+	require.NoError(t, err)
+	defer db.Close()
+
+	require.NoError(t, db.Write(func(tx *gorm.DB) error { return insertCounter(tx, 918273645) }))
+
+	assert.Eventually(t, func() bool {
+		content, err := os.ReadFile(path)
+		return err == nil && bytes.Contains(content, []byte("918273645"))
+	}, 30*time.Second, 20*time.Millisecond)
 }
 
 func TestWriteToAReadOnlyConnectionIsServiceUnavailable(t *testing.T) {
-	err := openDatabase(t).Reader(t.Context()).Exec(insertCounter).Error
+	err := insertCounter(openDatabase(t).Reader(t.Context()), 1)
 
 	assert.True(t, apierror.HasCode(err, api.ErrorCodeServiceUnavailable), err)
 }

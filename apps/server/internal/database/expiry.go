@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"slices"
 	"time"
+
+	"gorm.io/gorm"
 )
 
 const deletionBatchSize = 500
@@ -23,7 +25,9 @@ func DeleteExpired[Key any](ctx context.Context, db *Database, model any, keyCol
 			return err
 		}
 		// The condition is repeated because a request may have extended a row since the scan.
-		err := db.Writer(ctx).Where(keyColumn+" IN ?", batch).Where(isExpired, now.UnixMilli()).Delete(model).Error
+		err := db.Write(func(tx *gorm.DB) error {
+			return tx.Where(keyColumn+" IN ?", batch).Where(isExpired, now.UnixMilli()).Delete(model).Error
+		})
 		if err != nil {
 			return fmt.Errorf("delete expired rows of %T: %w", model, err)
 		}

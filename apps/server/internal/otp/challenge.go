@@ -1,7 +1,6 @@
 package otp
 
 import (
-	"context"
 	"errors"
 	"fmt"
 	"time"
@@ -49,9 +48,9 @@ const storeCodeStatement = `
 
 // storeAfterCooldown inserts issued, or gives its stored row the new code and times. It returns
 // rate_limited during the cooldown of the subject, purpose and channel.
-func (s *Service) storeAfterCooldown(ctx context.Context, issued challenge) error {
+func (s *Service) storeAfterCooldown(tx *gorm.DB, issued challenge) error {
 	now := s.deps.Clock.Now().UnixMilli()
-	result := s.deps.Database.Writer(ctx).Exec(storeCodeStatement,
+	result := tx.Exec(storeCodeStatement,
 		issued.ID, issued.SubjectHMAC, issued.Purpose, issued.Channel, issued.CodeHMAC, issued.ResendAt, issued.ExpiresAt,
 		issued.SubjectHMAC, issued.Purpose, issued.Channel, now)
 	if result.Error != nil {
@@ -62,7 +61,7 @@ func (s *Service) storeAfterCooldown(ctx context.Context, issued challenge) erro
 	}
 
 	var resendAt int64
-	err := s.deps.Database.Reader(ctx).Model(&challenge{}).Select("COALESCE(MAX(resend_at), 0)").
+	err := tx.Model(&challenge{}).Select("COALESCE(MAX(resend_at), 0)").
 		Where(challenge{SubjectHMAC: issued.SubjectHMAC, Purpose: issued.Purpose, Channel: issued.Channel}).Scan(&resendAt).Error
 	if err != nil {
 		return fmt.Errorf("read send cooldown: %w", err)
@@ -73,8 +72,10 @@ func (s *Service) storeAfterCooldown(ctx context.Context, issued challenge) erro
 
 // revertCode undoes storeAfterCooldown for a code that was not sent, so that it starts no cooldown.
 // previous is the challenge before that call; its ExpiresAt is zero if it was new.
-func (s *Service) revertCode(ctx context.Context, previous challenge) error {
-	return s.deps.Database.Writer(ctx).Model(&previous).Select("code_hmac", "resend_at", "expires_at").Updates(&previous).Error
+func (s *Service) revertCode(previous challenge) error {
+	return s.deps.Database.Write(func(tx *gorm.DB) error {
+		return tx.Model(&previous).Select("code_hmac", "resend_at", "expires_at").Updates(&previous).Error
+	})
 }
 
 func (s *Service) findChallenge(session *gorm.DB, challengeID string) (challenge, error) {

@@ -33,13 +33,13 @@ type claimResult struct {
 
 // claim compares the code and reserves the challenge for the request.
 //
-// The limit check, the comparison and the count are one write transaction, and write transactions
-// never interleave. So parallel attempts get no more comparisons than the limit allows, and no
+// The limit check, the comparison and the count are one atomic write, and writes never
+// interleave. So parallel attempts get no more comparisons than the limit allows, and no
 // outcome is returned before it is committed. Every outcome writes, so a database that cannot be
 // written answers the same to a wrong and a correct code.
 func (s *Service) claim(ctx context.Context, request claimRequest) (claimResult, error) {
 	var result claimResult
-	err := s.deps.Database.Writer(ctx).Transaction(func(tx *gorm.DB) (err error) {
+	err := s.deps.Database.Write(func(tx *gorm.DB) (err error) {
 		if result.challenge, err = s.findBoundChallenge(tx, request); err != nil {
 			return err
 		}
@@ -96,20 +96,22 @@ func (s *Service) reserve(tx *gorm.DB, stored challenge, request claimRequest) e
 	if stored.RequestHMAC != nil && !hmac.Equal(stored.RequestHMAC, request.requestHMAC) {
 		return errChallengeExpired
 	}
-	return tx.Model(&stored).Updates(challenge{
-		RequestHMAC: request.requestHMAC,
-		CodeHMAC:    s.computeCodeHMAC(stored.ID, request.code),
-	}).Error
+	return tx.Exec("UPDATE challenges SET request_hmac = ?, code_hmac = ? WHERE id = ?",
+		request.requestHMAC, s.computeCodeHMAC(stored.ID, request.code), stored.ID).Error
 }
 
 // consume records that the action of the claiming request is done.
-func (s *Service) consume(ctx context.Context, request claimRequest, requestNumber string) error {
-	return s.deps.Database.Writer(ctx).Model(&challenge{ID: request.challengeID}).
-		Updates(challenge{RequestHMAC: request.requestHMAC, IsConsumed: true, RequestNumber: requestNumber}).Error
+func (s *Service) consume(request claimRequest, requestNumber string) error {
+	return s.deps.Database.Write(func(tx *gorm.DB) error {
+		return tx.Exec("UPDATE challenges SET request_hmac = ?, request_number = ?, is_consumed = TRUE WHERE id = ?",
+			request.requestHMAC, requestNumber, request.challengeID).Error
+	})
 }
 
 // release reopens a challenge whose action changed nothing, so that a corrected request can use its code.
-func (s *Service) release(ctx context.Context, request claimRequest) error {
-	return s.deps.Database.Writer(ctx).Model(&challenge{ID: request.challengeID}).
-		Where("request_hmac = ? AND NOT is_consumed", request.requestHMAC).Update("request_hmac", nil).Error
+func (s *Service) release(request claimRequest) error {
+	return s.deps.Database.Write(func(tx *gorm.DB) error {
+		return tx.Exec("UPDATE challenges SET request_hmac = NULL WHERE id = ? AND request_hmac = ? AND NOT is_consumed",
+			request.challengeID, request.requestHMAC).Error
+	})
 }

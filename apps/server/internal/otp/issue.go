@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"time"
 
+	"gorm.io/gorm"
+
 	"mohar/server/api"
 	"mohar/server/internal/apierror"
 	"mohar/server/internal/caller"
@@ -49,29 +51,23 @@ func (s *Service) issueTOTPChallenge(ctx context.Context, target subject, issued
 	if !purposeRules[issued.Purpose].allowsTOTP(target.hasToken()) {
 		return api.Challenge{}, errTOTPNotAllowed
 	}
-	if err := s.checkUnblocked(ctx, target, api.ChannelTotp); err != nil {
-		return api.Challenge{}, err
-	}
+	cooldown := sendCooldown
 	if target.hasToken() {
-		issued = s.renew(issued, target, 0)
-		return describeChallenge(issued, ""), s.deps.Database.Writer(ctx).Create(&issued).Error
+		cooldown = 0
 	}
-	issued = s.renew(issued, target, sendCooldown)
-	return describeChallenge(issued, ""), s.storeAfterCooldown(ctx, issued)
+	issued = s.renew(issued, target, cooldown)
+	return describeChallenge(issued, ""), s.storeUnlessBlocked(ctx, target, issued)
 }
 
 // sendCode gives the challenge a new code and sends it. If that fails, the challenge stays as it was.
 func (s *Service) sendCode(ctx context.Context, current challenge, to recipient) (api.Challenge, error) {
-	if err := s.checkUnblocked(ctx, to.subject, api.ChannelSms); err != nil {
-		return api.Challenge{}, err
-	}
 	if err := s.addressLimiter.Allow(caller.FromContext(ctx).Address); err != nil {
 		return api.Challenge{}, err
 	}
 	code := secret.GenerateDigits(codeLength)
 	issued := s.renew(current, to.subject, sendCooldown)
 	issued.CodeHMAC = s.computeCodeHMAC(issued.ID, code)
-	if err := s.storeAfterCooldown(ctx, issued); err != nil {
+	if err := s.storeUnlessBlocked(ctx, to.subject, issued); err != nil {
 		return api.Challenge{}, err
 	}
 
@@ -86,13 +82,23 @@ func (s *Service) sendCode(ctx context.Context, current challenge, to recipient)
 		})
 	}
 	if err != nil {
-		return api.Challenge{}, errors.Join(err, s.revertCode(ctx, current))
+		return api.Challenge{}, errors.Join(err, s.revertCode(current))
 	}
 	return describeChallenge(issued, to.contact), nil
 }
 
-func (s *Service) checkUnblocked(ctx context.Context, target subject, channel api.Channel) error {
-	return s.selectCounters(ctx, target, channel).loadUnblocked(s.deps.Database.Reader(ctx), s.deps.Clock.Now())
+func (s *Service) storeUnlessBlocked(ctx context.Context, target subject, issued challenge) error {
+	counters := s.selectCounters(ctx, target, issued.Channel)
+	return s.deps.Database.Write(func(tx *gorm.DB) error {
+		if err := counters.loadUnblocked(tx, s.deps.Clock.Now()); err != nil {
+			return err
+		}
+		// A holder's TOTP challenge ignores the cooldown, which a guest could otherwise start.
+		if issued.Channel == api.ChannelTotp && target.hasToken() {
+			return tx.Create(&issued).Error
+		}
+		return s.storeAfterCooldown(tx, issued)
+	})
 }
 
 // renew returns a copy of current that is bound to target and whose times start now.

@@ -58,7 +58,7 @@ func (s *Service) Redeem(ctx context.Context, attempt Attempt, action Action) er
 		return result.failure
 	}
 
-	return s.runAction(ctx, request, result.challenge, func(grant *Grant) error {
+	return s.runAction(request, result.challenge, func(grant *Grant) error {
 		grant.Resident = target
 		if err := rule.checkResident(target); err != nil {
 			return err
@@ -85,7 +85,7 @@ func (s *Service) RedeemRetrieval(ctx context.Context, body *api.RetrievalReques
 	if result.failure != nil {
 		return result.failure
 	}
-	return s.runAction(ctx, request, result.challenge, action)
+	return s.runAction(request, result.challenge, action)
 }
 
 func (s *Service) newClaimRequest(attempt Attempt, target subject) claimRequest {
@@ -100,7 +100,7 @@ func (s *Service) newClaimRequest(attempt Attempt, target subject) claimRequest 
 	}
 }
 
-func (s *Service) runAction(ctx context.Context, request claimRequest, claimed challenge, action Action) error {
+func (s *Service) runAction(request claimRequest, claimed challenge, action Action) error {
 	grant := Grant{
 		IdempotencyKey: claimed.ID,
 		Method:         claimed.getAuthenticationMethod(),
@@ -112,9 +112,9 @@ func (s *Service) runAction(ctx context.Context, request claimRequest, claimed c
 	case grant.IsReplay:
 		return err
 	case err == nil:
-		return s.consume(ctx, request, grant.RequestNumber)
+		return s.consume(request, grant.RequestNumber)
 	case apierror.From(err).Status() < http.StatusInternalServerError && claimed.RequestHMAC == nil:
-		return errors.Join(err, s.release(ctx, request))
+		return errors.Join(err, s.release(request))
 	default:
 		// This attempt or an earlier one may have been applied, and the authority would answer a
 		// different request under the same key with that result. Only this request can be retried.

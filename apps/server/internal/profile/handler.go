@@ -71,7 +71,7 @@ func (h *Handler) register(ctx context.Context, grant *otp.Grant, challengeID, e
 	if err := h.Challenges.RecordSuccess(ctx, grant, grant.Resident.ResidentID); err != nil {
 		return api.Registration{}, err
 	}
-	credentials, err := h.Registrations.Register(ctx, grant.Resident.HMAC, challengeID, grant.IsReplay)
+	credentials, err := h.Registrations.Register(grant.Resident.HMAC, challengeID, grant.IsReplay)
 	if err != nil {
 		return api.Registration{}, err
 	}
@@ -105,7 +105,7 @@ func (h *Handler) RefreshProfile(ctx context.Context, request api.RefreshProfile
 	if err != nil {
 		return nil, err
 	}
-	seed, err := h.Registrations.RotateSeed(ctx, holder.Registration, request.Body.DeviceSecret, request.Body.SeedVersion)
+	seed, err := h.Registrations.RotateSeed(holder.Registration, request.Body.DeviceSecret, request.Body.SeedVersion)
 	if err != nil {
 		return nil, err
 	}
@@ -118,7 +118,7 @@ func (h *Handler) RevokeRegistration(ctx context.Context, _ api.RevokeRegistrati
 	if err != nil {
 		return nil, err
 	}
-	if err := h.Registrations.Revoke(ctx, holder.ID); err != nil {
+	if err := h.Registrations.Revoke(holder.ID); err != nil {
 		return nil, err
 	}
 	return api.RevokeRegistration204Response{}, nil

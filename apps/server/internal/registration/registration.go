@@ -67,7 +67,7 @@ func NewService(db *database.Database, keys *secret.Keys, clock clockwork.Clock)
 // Register creates the resident's registration and revokes the previous one. If challengeID already
 // created it and the phone has not used it, the registration gets a new device secret instead.
 // isReplay states that challengeID is consumed, so it cannot create a registration again.
-func (s *Service) Register(ctx context.Context, residentHMAC []byte, challengeID string, isReplay bool) (Credentials, error) {
+func (s *Service) Register(residentHMAC []byte, challengeID string, isReplay bool) (Credentials, error) {
 	deviceSecret := rand.Text()
 	deviceSecretHash, err := bcrypt.GenerateFromPassword([]byte(deviceSecret), deviceSecretCost)
 	if err != nil {
@@ -75,7 +75,7 @@ func (s *Service) Register(ctx context.Context, residentHMAC []byte, challengeID
 	}
 
 	var stored *Registration
-	err = s.db.WriteDurably(ctx, func(tx *gorm.DB) (err error) {
+	err = s.db.WriteDurably(func(tx *gorm.DB) (err error) {
 		if stored, err = s.findActive(tx, "resident_hmac", residentHMAC); err != nil && !errors.Is(err, errRevoked) {
 			return err
 		}
@@ -97,8 +97,8 @@ func (s *Service) Register(ctx context.Context, residentHMAC []byte, challengeID
 }
 
 // Revoke deletes a registration with its seeds. Its tokens stop working at once.
-func (s *Service) Revoke(ctx context.Context, registrationID string) error {
-	return s.db.WriteDurably(ctx, func(tx *gorm.DB) error {
+func (s *Service) Revoke(registrationID string) error {
+	return s.db.WriteDurably(func(tx *gorm.DB) error {
 		return tx.Where("id = ?", registrationID).Delete(&Registration{}).Error
 	})
 }

@@ -2,11 +2,11 @@ package registration
 
 import (
 	"context"
-	"fmt"
 	"strings"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
+	"gorm.io/gorm"
 
 	"mohar/server/api"
 	"mohar/server/internal/apierror"
@@ -29,14 +29,17 @@ func (s *Service) CreateToken(ctx context.Context, registrationID, deviceSecret 
 	}
 
 	now := s.clock.Now()
-	// The condition fails if the registration was revoked or its secret reissued since it was read.
-	update := s.db.Writer(ctx).Model(stored).Where("device_secret_hash = ?", stored.DeviceSecretHash).
-		Updates(Registration{IsUsed: true, ExpiresAt: now.Add(idleLifetime).UnixMilli()})
-	if update.Error != nil {
-		return "", fmt.Errorf("extend registration: %w", update.Error)
-	}
-	if update.RowsAffected == 0 {
-		return "", errRevoked
+	err = s.db.Write(func(tx *gorm.DB) error {
+		// The condition fails if the registration was revoked or its secret reissued since it was read.
+		update := tx.Model(stored).Where("device_secret_hash = ?", stored.DeviceSecretHash).
+			Updates(Registration{IsUsed: true, ExpiresAt: now.Add(idleLifetime).UnixMilli()})
+		if update.Error == nil && update.RowsAffected == 0 {
+			return errRevoked
+		}
+		return update.Error
+	})
+	if err != nil {
+		return "", err
 	}
 
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{

@@ -1,7 +1,6 @@
 package registration
 
 import (
-	"context"
 	"errors"
 	"fmt"
 	"strconv"
@@ -37,12 +36,12 @@ type consumedTOTPStep struct {
 
 // RotateSeed replaces the seed. The one with heldVersion, which the phone has now, stays valid with
 // the token until the new one is used, so a lost response breaks nothing.
-func (s *Service) RotateSeed(ctx context.Context, holder *Registration, deviceSecret string, heldVersion int) (Seed, error) {
+func (s *Service) RotateSeed(holder *Registration, deviceSecret string, heldVersion int) (Seed, error) {
 	if err := holder.checkDeviceSecret(deviceSecret); err != nil {
 		return Seed{}, err
 	}
 	var stored *Registration
-	err := s.db.WriteDurably(ctx, func(tx *gorm.DB) (err error) {
+	err := s.db.WriteDurably(func(tx *gorm.DB) (err error) {
 		if stored, err = s.findActive(tx, "id", holder.ID); err != nil {
 			return err
 		}
