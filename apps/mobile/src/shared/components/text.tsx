@@ -48,7 +48,11 @@ export function Text({
   const colors = useColors();
   const language = useLanguage();
   const textScript = script ?? language.script;
-  const { fontSize, weight: defaultWeight } = VARIANTS[variant];
+  const { sizeFactor, lineHeight } = SCRIPTS[textScript];
+  const fontSize = Math.max(
+    VARIANTS.tab.fontSize,
+    Math.round(2 * sizeFactor * VARIANTS[variant].fontSize) / 2,
+  );
   // A paragraph takes its direction from its first strong character, which a mark fixes.
   const directionMark = textScript === 'arabic' ? RIGHT_TO_LEFT_MARK : LEFT_TO_RIGHT_MARK;
 
@@ -59,9 +63,9 @@ export function Text({
       style={[
         {
           color: colors[color],
-          fontFamily: getFontFamily(textScript, weight ?? defaultWeight),
+          fontFamily: getFontFamily(textScript, weight ?? VARIANTS[variant].weight),
           fontSize,
-          lineHeight: Math.round(fontSize * SCRIPTS[textScript].lineHeight),
+          lineHeight: Math.ceil(fontSize * lineHeight),
           fontVariant: isTabular ? ['tabular-nums'] : undefined,
         },
         style,

@@ -11,14 +11,17 @@ declare module 'i18next' {
 
 export type TranslationKey = ParseKeys;
 
-const FIRST_STRONG_ISOLATE = '\u2068';
+const ARABIC_LETTER = /[\u0600-\u06ff]/;
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 export function createI18n(): i18n {
   const instance = createInstance();
   // Without an isolate, a right-to-left sentence reorders the digit groups of an interpolated value.
   const isolateValue = (value: string): string =>
-    instance.dir() === 'rtl' ? `${FIRST_STRONG_ISOLATE}${value}${POP_DIRECTIONAL_ISOLATE}` : value;
+    instance.dir() === 'rtl' && !ARABIC_LETTER.test(value)
+      ? `${LEFT_TO_RIGHT_ISOLATE}${value}${POP_DIRECTIONAL_ISOLATE}`
+      : value;
   void instance.init({
     resources: {},
     fallbackLng: false,

@@ -32,6 +32,8 @@ interface ScriptDefinition {
   lineHeight: number;
   /** Typical word width relative to English; grids use it to choose their column count. */
   widthFactor: number;
+  /** Evens out how large the scripts look at one font size. */
+  sizeFactor: number;
 }
 
 export const SCRIPTS = {
@@ -44,56 +46,67 @@ export const SCRIPTS = {
     },
     lineHeight: 1.35,
     widthFactor: 1,
+    sizeFactor: 1,
   },
   arabic: {
     fonts: { regular: NotoNaskhArabic_400Regular, bold: NotoNaskhArabic_700Bold },
-    lineHeight: 1.75,
+    lineHeight: 1.7,
     widthFactor: 1,
+    sizeFactor: 1.1,
   },
   bengali: {
     fonts: { regular: NotoSansBengali_400Regular, bold: NotoSansBengali_700Bold },
     lineHeight: 1.6,
     widthFactor: 1,
+    sizeFactor: 1,
   },
   devanagari: {
     fonts: { regular: NotoSansDevanagari_400Regular, bold: NotoSansDevanagari_700Bold },
     lineHeight: 1.6,
     widthFactor: 1,
+    sizeFactor: 1,
   },
   gujarati: {
     fonts: { regular: NotoSansGujarati_400Regular, bold: NotoSansGujarati_700Bold },
     lineHeight: 1.6,
     widthFactor: 1,
+    sizeFactor: 1,
   },
   gurmukhi: {
     fonts: { regular: NotoSansGurmukhi_400Regular, bold: NotoSansGurmukhi_700Bold },
     lineHeight: 1.6,
     widthFactor: 1,
+    sizeFactor: 1,
   },
   kannada: {
     fonts: { regular: NotoSansKannada_400Regular, bold: NotoSansKannada_700Bold },
     lineHeight: 1.6,
     widthFactor: 1.1,
+    sizeFactor: 1,
   },
   malayalam: {
     fonts: { regular: NotoSansMalayalam_400Regular, bold: NotoSansMalayalam_700Bold },
     lineHeight: 1.6,
     widthFactor: 1.2,
+    sizeFactor: 0.93,
   },
   oriya: {
     fonts: { regular: NotoSansOriya_400Regular, bold: NotoSansOriya_700Bold },
     lineHeight: 1.6,
     widthFactor: 1,
+    sizeFactor: 1,
   },
   tamil: {
     fonts: { regular: NotoSansTamil_400Regular, bold: NotoSansTamil_700Bold },
     lineHeight: 1.6,
     widthFactor: 1.2,
+    sizeFactor: 0.93,
   },
   telugu: {
     fonts: { regular: NotoSansTelugu_400Regular, bold: NotoSansTelugu_700Bold },
     lineHeight: 1.6,
     widthFactor: 1.1,
+    sizeFactor: 1,
   },
 } satisfies Record<string, ScriptDefinition>;
 

@@ -12,6 +12,8 @@ import type { Profile } from '../../../shared/storage/records';
 import { BRAND_COLORS, BRAND_GRADIENT, CARD_GRADIENTS } from '../../../shared/theme/colors';
 import { getPhotoUri } from '../lib/profiles';
 
+const LONG_NAME_LENGTH = 28;
+
 /** A ticking clock shows that the card is not a screenshot. */
 function LiveClock(): ReactElement {
   const clockTime = useTimeSelector((currentTimeMs) => new Date(currentTimeMs).toTimeString().slice(0, 8));
@@ -62,7 +64,12 @@ export function IdentityCard({
         <View className="flex-row items-center gap-4">
           <Photo uri={getPhotoUri(profile)} width={72} label={t('profiles.photo')} />
           <View className="flex-1 gap-1">
-            <Text variant="heading" color="white" script="latin">
+            <Text
+              variant={profile.name.length > LONG_NAME_LENGTH ? 'body' : 'heading'}
+              weight="bold"
+              color="white"
+              script="latin"
+            >
               {profile.name}
             </Text>
             {details ? (
