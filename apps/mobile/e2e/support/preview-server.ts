@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { createReadStream, statSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import { PREVIEW_DIRECTORY } from './paths';
+
+const CONTENT_TYPES: Record<string, string> = {
+  '.html': 'text/html; charset=utf-8',
+  '.js': 'text/javascript; charset=utf-8',
+  '.css': 'text/css; charset=utf-8',
+  '.wasm': 'application/wasm',
+};
+
+/** A path that names no file is a route of the single-page app. */
+function resolveFilePath(requestUrl = '/') {
+  const filePath = path.join(PREVIEW_DIRECTORY, new URL(requestUrl, 'http://127.0.0.1').pathname);
+  const isFile = statSync(filePath, { throwIfNoEntry: false })?.isFile();
+  return isFile ? filePath : path.join(PREVIEW_DIRECTORY, 'index.html');
+}
+
+/** Serves the exported preview on a free loopback port. */
+export async function startPreviewServer() {
+  const server = createServer((request, response) => {
+    const filePath = resolveFilePath(request.url);
+    response.setHeader('Content-Type', CONTENT_TYPES[path.extname(filePath)] ?? 'application/octet-stream');
+    createReadStream(filePath).pipe(response);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    stop: () => server.close().closeAllConnections(),
+  };
+}
