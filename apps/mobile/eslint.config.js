@@ -103,6 +103,10 @@ module.exports = defineConfig([
           message: 'Android needs one font family per weight. Use the weight prop of Text.',
         },
         {
+          selector: ':matches(JSXText[value=/\\S/], JSXElement > JSXExpressionContainer > Literal)',
+          message: 'Literal text is untranslated, and outside Text it crashes on native.',
+        },
+        {
           selector: 'NewExpression[callee.name="TextDecoder"][arguments.length>0]',
           message: 'TextDecoder reads UTF-8 only on Hermes.',
         },

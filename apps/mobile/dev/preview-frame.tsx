@@ -1,6 +1,12 @@
-import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LogBox } from 'react-native';
+import { activateLanguage } from '../src/shared/i18n/i18n';
+import type { LanguageCode } from '../src/shared/i18n/languages';
 import { useLanguage } from '../src/shared/i18n/use-language';
+
+// react-native-progress passes the native `collapsable` prop to an SVG element.
+LogBox.ignoreLogs([/non-boolean attribute `collapsable`/]);
 
 // On native, `textAlign: 'left'` means the start side, and an input has no focus ring.
 const NATIVE_PARITY_CSS = `
@@ -16,6 +22,10 @@ export function PreviewFrame({ children }: PropsWithChildren): ReactElement {
     document.documentElement.dir = direction;
     document.documentElement.lang = i18n.language;
   }, [direction, i18n.language]);
+  // Browser tests check one screen in every language without reaching it again.
+  useEffect(() => {
+    Object.assign(window, { activatePreviewLanguage: (code: LanguageCode) => activateLanguage(i18n, code) });
+  }, [i18n]);
   return (
     <>
       <style>{NATIVE_PARITY_CSS}</style>

@@ -63,7 +63,7 @@ export function FileScreen({ header, fileId, typedShareCode }: FileScreenProps):
       >
         {shareCode ? <CopyableValue label={t('fields.shareCode')} value={shareCode} /> : null}
         <Hint icon={KeyRound} message={t(shareCode ? 'files.shareCodeHint' : 'files.shareCodeNotKept')} />
-      </ScreenMessage>{' '}
+      </ScreenMessage>
     </Screen>
   );
 }
