@@ -1,12 +1,17 @@
 import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LogBox } from 'react-native';
+import { Dimensions, LogBox } from 'react-native';
 import { activateLanguage } from '../src/shared/i18n/i18n';
 import type { LanguageCode } from '../src/shared/i18n/languages';
 import { useLanguage } from '../src/shared/i18n/use-language';
 
 // react-native-progress passes the native `collapsable` prop to an SVG element.
 LogBox.ignoreLogs([/non-boolean attribute `collapsable`/]);
+
+// react-native-web always reports a fontScale of 1. Browser tests store another, which the next resize applies.
+Dimensions.addEventListener('change', (dimensions) => {
+  dimensions.window.fontScale = Number(localStorage.getItem('font-scale') ?? 1);
+});
 
 // On native, `textAlign: 'left'` means the start side, and an input has no focus ring.
 const NATIVE_PARITY_CSS = `
