@@ -2,7 +2,8 @@
 //
 // The spatial index is a packed Hilbert R-tree: its leaves are key ranges of the centres table, and their
 // summaries are in memory. SQLite's R*Tree module offers SQL no nearest-first traversal and cannot prune by
-// name, so it reads most of the table for a rare name or a distant origin.
+// name, so it reads most of the table for a rare name or a distant origin. A second set of leaves,
+// in PIN code order, prunes a search by PIN code in the same way.
 package centre
 
 import (

@@ -42,7 +42,7 @@ func (d *Directory) findRecords(ctx context.Context, parameters api.SearchCentre
 		searchName = normalizeName(*parameters.Name)
 	}
 	if hasCoordinates {
-		return d.findNearest(ctx, newUnitVector(*parameters.Lat, *parameters.Lon), searchName)
+		return d.findByPosition(ctx, newUnitVector(*parameters.Lat, *parameters.Lon), searchName)
 	}
-	return d.findByPinCode(ctx, *parameters.Pin, searchName)
+	return d.findByPinCode(ctx, parsePinCode(*parameters.Pin), searchName)
 }

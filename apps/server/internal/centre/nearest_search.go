@@ -2,61 +2,53 @@ package centre
 
 import (
 	"cmp"
-	"context"
 	"math"
 	"slices"
-	"strings"
 )
 
-// candidate is a leaf that may hold a result, with the lower bound of its squared distance.
+// candidate is a leaf that may hold a result, with the lower bound of its distance.
 type candidate struct {
-	leafIndex       int
-	squaredDistance float64
+	keys     keyRange
+	distance float64
 }
 
+// leafReader returns the nearest centres of a leaf, with their Distance. It may omit those beyond maxDistance.
+type leafReader func(keys keyRange, maxDistance float64) ([]record, error)
+
 // findNearest reads leaves nearest first, until the next one is further away than the last result.
-func (d *Directory) findNearest(ctx context.Context, origin unitVector, searchName string) ([]record, error) {
-	candidates := d.index.findCandidates(origin, searchName)
-	query := leafQuery{generation: d.index.generation, origin: origin, searchName: searchName, maxSquaredDistance: math.MaxFloat64}
+func findNearest(candidates []candidate, readLeaf leafReader) ([]record, error) {
+	maxDistance := math.MaxFloat64
 	var nearest []record
 	for len(candidates) > 0 {
 		var next candidate
 		next, candidates = removeNearestCandidate(candidates)
-		if next.squaredDistance > query.maxSquaredDistance {
+		if next.distance > maxDistance {
 			break
 		}
-		records, err := d.store.findInLeaf(ctx, d.index.leaves[next.leafIndex], query)
+		records, err := readLeaf(next.keys, maxDistance)
 		if err != nil {
 			return nil, err
 		}
 		nearest = append(nearest, records...)
-		slices.SortFunc(nearest, func(first, second record) int {
-			return cmp.Or(cmp.Compare(first.SquaredDistance, second.SquaredDistance), strings.Compare(first.ID, second.ID))
-		})
+		slices.SortFunc(nearest, compareRecords)
 		if len(nearest) >= maxResultCount {
 			nearest = nearest[:maxResultCount]
-			query.maxSquaredDistance = nearest[maxResultCount-1].SquaredDistance
+			maxDistance = nearest[maxResultCount-1].Distance
 		}
 	}
 	return nearest, nil
 }
 
-func (s searchIndex) findCandidates(origin unitVector, searchName string) []candidate {
-	gramHashes := hashGrams(searchName)
-	candidates := make([]candidate, 0, len(s.leaves))
-	for index := range s.leaves {
-		if s.leaves[index].names.mayContain(gramHashes) {
-			candidates = append(candidates, candidate{index, s.leaves[index].bounds.getSquaredDistance(origin)})
-		}
-	}
-	return candidates
+// compareRecords orders the centres of one PIN code by name. A search by position reads no SearchName.
+func compareRecords(first, second record) int {
+	return cmp.Or(cmp.Compare(first.Distance, second.Distance), cmp.Compare(first.SearchName, second.SearchName), cmp.Compare(first.ID, second.ID))
 }
 
 // removeNearestCandidate scans linearly, which is cheaper than sorting because a search reads few leaves.
 func removeNearestCandidate(candidates []candidate) (candidate, []candidate) {
 	nearestIndex, nearest := 0, candidates[0]
 	for index, other := range candidates {
-		if other.squaredDistance < nearest.squaredDistance {
+		if other.distance < nearest.distance {
 			nearestIndex, nearest = index, other
 		}
 	}

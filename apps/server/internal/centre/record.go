@@ -20,8 +20,8 @@ type record struct {
 	Lat, Lon   float64
 	Pin        string
 	Services   string
-	// SquaredDistance is computed by a search by position, and is not stored.
-	SquaredDistance float64 `gorm:"->"`
+	// Distance orders the results of a search, and is not stored.
+	Distance float64 `gorm:"->"`
 }
 
 // TableName implements GORM's Tabler.

@@ -1,37 +1,56 @@
 package centre
 
-import "context"
+import (
+	"context"
+	"errors"
+)
 
-// leafSize balances the rows that a search reads against the memory of the index, about 5 bytes a centre.
+// leafSize balances the rows that a search reads against the memory of the index, about 10 bytes a centre.
 const leafSize = 128
 
-// leaf summarises the centres whose Hilbert keys are from firstKey to lastKey.
+// keyRange is an inclusive range of Hilbert keys or PIN codes.
+type keyRange struct{ first, last int64 }
+
+// leaf summarises the centres in a key range.
 type leaf struct {
-	firstKey, lastKey int64
-	bounds            boundingBox
-	names             *nameFilter
+	keys        keyRange
+	centreCount int
+	names       *nameFilter
 }
 
 // searchIndex covers one generation, and is immutable.
 type searchIndex struct {
 	generation int64
-	leaves     []leaf
+	// positionLeaves are in Hilbert key order, and bounds holds the box of each.
+	positionLeaves []leaf
+	bounds         []boundingBox
+	pinLeaves      []leaf
 }
 
 func buildIndex(ctx context.Context, centres store, generation int64) (searchIndex, error) {
-	var leaves []leaf
-	entryCount := 0
-	err := centres.scanEntries(ctx, generation, func(key int64, position unitVector, searchName string) {
-		// Equal keys stay in one leaf, so that key ranges never overlap.
-		if len(leaves) == 0 || entryCount >= leafSize && key != leaves[len(leaves)-1].lastKey {
-			leaves = append(leaves, leaf{firstKey: key, bounds: boundingBox{position, position}, names: new(nameFilter)})
-			entryCount = 0
+	index := searchIndex{generation: generation}
+	positionErr := centres.scanPositions(ctx, generation, func(key int64, position unitVector, searchName string) {
+		index.positionLeaves = appendEntry(index.positionLeaves, key, searchName)
+		if len(index.bounds) < len(index.positionLeaves) {
+			index.bounds = append(index.bounds, boundingBox{position, position})
 		}
-		lastLeaf := &leaves[len(leaves)-1]
-		lastLeaf.lastKey = key
-		lastLeaf.bounds.addPoint(position)
-		lastLeaf.names.addName(searchName)
-		entryCount++
+		index.bounds[len(index.bounds)-1].addPoint(position)
 	})
-	return searchIndex{generation: generation, leaves: leaves}, err
+	pinErr := centres.scanPinCodes(ctx, generation, func(pinCode int64, searchName string) {
+		index.pinLeaves = appendEntry(index.pinLeaves, pinCode, searchName)
+	})
+	return index, errors.Join(positionErr, pinErr)
+}
+
+// appendEntry adds a centre to the last leaf or to a new one. Keys must arrive in ascending order.
+func appendEntry(leaves []leaf, key int64, searchName string) []leaf {
+	// Equal keys stay in one leaf, so that key ranges never overlap.
+	if last := len(leaves) - 1; last < 0 || leaves[last].centreCount >= leafSize && key != leaves[last].keys.last {
+		leaves = append(leaves, leaf{keys: keyRange{first: key}, names: new(nameFilter)})
+	}
+	lastLeaf := &leaves[len(leaves)-1]
+	lastLeaf.keys.last = key
+	lastLeaf.centreCount++
+	lastLeaf.names.addName(searchName)
+	return leaves
 }

@@ -7,6 +7,7 @@ import (
 	"math"
 	"math/rand/v2"
 	"slices"
+	"strconv"
 	"strings"
 	"testing"
 
@@ -29,6 +30,13 @@ func listCentres(centreCount int, name string) []authority.Centre {
 		}
 	}
 	return centres
+}
+
+func listFirstIDs(centres []authority.Centre) (ids []string) {
+	for _, listed := range centres[:min(50, len(centres))] {
+		ids = append(ids, listed.ID)
+	}
+	return ids
 }
 
 func getHaversine(lat, lon float64, target authority.Centre) float64 {
@@ -54,40 +62,36 @@ func TestSearchByPositionEqualsBruteForce(t *testing.T) {
 					cmp.Compare(getHaversine(origin[0], origin[1], first), getHaversine(origin[0], origin[1], second)),
 					cmp.Compare(first.ID, second.ID))
 			})
-			var expected []string
-			for _, nearest := range centres[:min(50, len(centres))] {
-				expected = append(expected, nearest.ID)
-			}
 
-			require.Equal(t, expected, searchIDs(t, directory, newPositionQuery(origin[0], origin[1], name)), "%q at %v", name, origin)
+			require.Equal(t, listFirstIDs(centres), searchIDs(t, directory, newPositionQuery(origin[0], origin[1], name)), "%q at %v", name, origin)
 		}
 	}
 }
 
-func TestSearchByPinCodeHasTheSharedPrefixesOfBruteForce(t *testing.T) {
+func TestSearchByPinCodeEqualsBruteForce(t *testing.T) {
 	const centreCount = 4000
 	directory := syncDirectory(t, openDatabase(t), &fakeSource{centreCount: centreCount, getCentre: fixture.GetCentre})
 
 	for _, name := range nameFilters {
-		centres := listCentres(centreCount, name)
 		for _, pinCode := range []string{"560038", "560999", "110001", "100000", "799999", "999999"} {
-			getPrefixLength := func(other string) int {
-				return slices.IndexFunc([]int{0, 1, 2, 3, 4, 5, 6}, func(index int) bool { return index == 6 || other[index] != pinCode[index] })
+			getPrefixLength := func(other authority.Centre) int {
+				return slices.IndexFunc([]int{0, 1, 2, 3, 4, 5, 6}, func(index int) bool { return index == 6 || other.Pin[index] != pinCode[index] })
 			}
-			var expected, actual []int
-			for _, candidate := range centres {
-				if length := getPrefixLength(candidate.Pin); length > 0 {
-					expected = append(expected, length)
-				}
+			getDifference := func(other authority.Centre) float64 {
+				origin, _ := strconv.Atoi(pinCode)
+				target, _ := strconv.Atoi(other.Pin)
+				return math.Abs(float64(target - origin))
 			}
-			slices.Sort(expected)
-			slices.Reverse(expected)
+			centres := slices.DeleteFunc(listCentres(centreCount, name), func(other authority.Centre) bool { return getPrefixLength(other) == 0 })
+			slices.SortFunc(centres, func(first, second authority.Centre) int {
+				return cmp.Or(
+					cmp.Compare(getPrefixLength(second), getPrefixLength(first)),
+					cmp.Compare(getDifference(first), getDifference(second)),
+					cmp.Compare(strings.ToLower(first.Name), strings.ToLower(second.Name)),
+					cmp.Compare(first.ID, second.ID))
+			})
 
-			for _, result := range searchCentres(t, directory, newPinQuery(pinCode, name)) {
-				actual = append(actual, getPrefixLength(result.Pin))
-			}
-
-			require.Equal(t, expected[:min(50, len(expected))], actual, "%q at %s", name, pinCode)
+			require.Equal(t, listFirstIDs(centres), searchIDs(t, directory, newPinQuery(pinCode, name)), "%q at %s", name, pinCode)
 		}
 	}
 }

@@ -29,7 +29,7 @@ func (d *Directory) SyncCentres(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	if len(index.leaves) == 0 {
+	if len(index.positionLeaves) == 0 {
 		return errors.New("sync centres: the authority listed no centre")
 	}
 	if err := d.store.setActiveGeneration(generation); err != nil {
