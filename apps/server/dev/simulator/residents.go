@@ -10,11 +10,7 @@ import (
 	"mohar/server/internal/calendar"
 )
 
-const (
-	identityNumberLength = 12
-	virtualIDLength      = 16
-	ageBandYears         = 10
-)
+const ageBandYears = 10
 
 func (s *Simulator) resolveResident(query authority.IdentifierQuery) (authority.ResidentSummary, error) {
 	resident, kind, isFound := s.findByIdentifier(query.Identifier)
@@ -75,18 +71,16 @@ func (s *Simulator) getResident(query authority.ResidentQuery) (authority.Reside
 	}, nil
 }
 
-func (s *Simulator) findByIdentifier(identifier string) (fixture.Resident, authority.IdentifierKind, bool) {
-	switch len(identifier) {
-	case identityNumberLength:
-		resident, isFound := s.population.FindByNumber(identifier)
-		return resident, authority.IdentifierKindIdentityNumber, isFound
-	case virtualIDLength:
-		resident, isFound := s.population.FindByID(s.store.residentIDsByVirtualID[identifier])
-		return resident, authority.IdentifierKindVirtualID, isFound
-	default:
-		resident, isFound := s.population.FindByEnrolmentID(identifier)
-		return resident, authority.IdentifierKindEnrolmentID, isFound
+func (s *Simulator) findByIdentifier(identifier string) (resident fixture.Resident, kind authority.IdentifierKind, isFound bool) {
+	switch kind = authority.ClassifyIdentifier(identifier); kind {
+	case authority.IdentifierKindIdentityNumber:
+		resident, isFound = s.population.FindByNumber(identifier)
+	case authority.IdentifierKindVirtualID:
+		resident, isFound = s.population.FindByID(s.store.residentIDsByVirtualID[identifier])
+	case authority.IdentifierKindEnrolmentID:
+		resident, isFound = s.population.FindByEnrolmentID(identifier)
 	}
+	return resident, kind, isFound
 }
 
 func (s *Simulator) findActiveResident(residentID string) (fixture.Resident, error) {

@@ -18,9 +18,6 @@ const (
 )
 
 var (
-	identityNumberPattern = regexp.MustCompile(`^[2-9][0-9]{11}$`)
-	virtualIDPattern      = regexp.MustCompile(`^[0-9]{16}$`)
-	enrolmentIDPattern    = regexp.MustCompile(`^[0-9]{28}$`)
 	optionalMobilePattern = regexp.MustCompile(`^([6-9][0-9]{9})?$`)
 	pinCodePattern        = regexp.MustCompile(`^[1-9][0-9]{5}$`)
 	ageBandPattern        = regexp.MustCompile(`^[0-9]{1,3}-[0-9]{1,3}$`)

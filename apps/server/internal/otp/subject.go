@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"strings"
-	"unicode"
 
 	"mohar/server/api"
 	"mohar/server/internal/authority"
@@ -33,13 +32,7 @@ func newResidentSubject(target resident.Resident) subject {
 // newRetrievalSubject ignores what the authority ignores when it matches, so that another spelling
 // gives no extra guesses.
 func (s *Service) newRetrievalSubject(name, contact string) subject {
-	normalizedName := strings.Map(func(character rune) rune {
-		if unicode.IsLetter(character) || unicode.IsDigit(character) {
-			return unicode.ToLower(character)
-		}
-		return -1
-	}, name)
-	return subject{hmac: s.deps.Keys.ComputeHMAC("retrieval", normalizedName, strings.ToLower(contact))}
+	return subject{hmac: s.deps.Keys.ComputeHMAC("retrieval", authority.NormalizeName(name), strings.ToLower(contact))}
 }
 
 // resolveForChallenge resolves the identifier that accompanies a challengeId. No captcha guards

@@ -1,10 +1,9 @@
 package resident
 
 import (
-	"regexp"
-
 	"mohar/server/api"
 	"mohar/server/internal/apierror"
+	"mohar/server/internal/authority"
 	"mohar/server/internal/verhoeff"
 )
 
@@ -18,21 +17,17 @@ const (
 	AnyIdentifier
 )
 
-var (
-	identityNumberPattern = regexp.MustCompile(`^[2-9][0-9]{11}$`)
-	virtualIDPattern      = regexp.MustCompile(`^[0-9]{16}$`)
-	enrolmentIDPattern    = regexp.MustCompile(`^[0-9]{28}$`)
-
-	errInvalidNumber = apierror.New(api.ErrorCodeInvalidNumber, "residentIdentifier is malformed or of a kind that this route does not accept")
-)
+var errInvalidNumber = apierror.New(api.ErrorCodeInvalidNumber, "residentIdentifier is malformed or of a kind that this route does not accept")
 
 func (kinds IdentifierKinds) accepts(identifier string) bool {
-	switch {
-	case identityNumberPattern.MatchString(identifier):
+	switch authority.ClassifyIdentifier(identifier) {
+	case authority.IdentifierKindIdentityNumber:
 		return verhoeff.IsValid(identifier)
-	case virtualIDPattern.MatchString(identifier):
+	case authority.IdentifierKindVirtualID:
 		return kinds >= NumberOrVirtualID && verhoeff.IsValid(identifier)
+	case authority.IdentifierKindEnrolmentID:
+		return kinds == AnyIdentifier
 	default:
-		return kinds == AnyIdentifier && enrolmentIDPattern.MatchString(identifier)
+		return false
 	}
 }
