@@ -11,6 +11,7 @@ import { RetryNotice } from '../../../shared/components/retry-notice';
 import { Text } from '../../../shared/components/text';
 import { useDateFormat } from '../../../shared/i18n/use-date-format';
 import { INPUT_FORMATS } from '../../../shared/lib/input-formats';
+import { useIsOnline } from '../../../shared/runtime/runtime-context';
 import type { CentreOriginState } from '../lib/use-centre-origin';
 import type { CentreSearch } from '../lib/use-centre-search';
 
@@ -28,6 +29,7 @@ export function CentreSearchControls({
   onNameFilterChange,
 }: CentreSearchControlsProps): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { formatDateTime } = useDateFormat();
   const { origin, permission, isPinCodeMode, hasLocationFailed, pinCode } = originState;
   const isPinCodeInvalid = pinCode.length === INPUT_FORMATS.sixDigits.maxLength && !origin;
@@ -48,7 +50,7 @@ export function CentreSearchControls({
       {hasLocationFailed && !search.centres ? (
         <Notice tone="primary" icon={MapPinOff} message={t('centres.locationFailed')} />
       ) : null}
-      {isPinCodeMode ? (
+      {isPinCodeMode && isOnline ? (
         <Input
           icon={MapPin}
           label={t('fields.pinCode')}
@@ -72,11 +74,13 @@ export function CentreSearchControls({
         <Text color="muted" className="shrink">
           {getOriginLabel()}
         </Text>
-        <Button
-          variant="link"
-          label={t(isPinCodeMode ? 'centres.useLocation' : 'centres.usePinCode')}
-          onPress={isPinCodeMode ? originState.switchToLocation : originState.switchToPinCode}
-        />
+        {isOnline ? (
+          <Button
+            variant="link"
+            label={t(isPinCodeMode ? 'centres.useLocation' : 'centres.usePinCode')}
+            onPress={isPinCodeMode ? originState.switchToLocation : originState.switchToPinCode}
+          />
+        ) : null}
       </View>
       {search.cache ? <RetryNotice error={search.error} onRetry={search.retry} /> : null}
     </View>

@@ -8,7 +8,7 @@ import { Button, IconButton } from '../../../shared/components/button';
 import { ErrorNotice } from '../../../shared/components/notice';
 import { Skeleton } from '../../../shared/components/skeleton';
 import { Text } from '../../../shared/components/text';
-import { useRuntime } from '../../../shared/runtime/runtime-context';
+import { useIsOnline, useRuntime } from '../../../shared/runtime/runtime-context';
 import { useToastAction } from '../../../shared/runtime/use-toast';
 import type { CaptchaState } from '../lib/use-captcha';
 
@@ -59,6 +59,7 @@ function CaptchaPicture({ captcha, isLoading }: CaptchaState): ReactElement {
 export function CaptchaImage(state: CaptchaState): ReactElement {
   const { t } = useTranslation();
   const { captcha, error, replace } = state;
+  const isOnline = useIsOnline();
   return (
     <>
       <View className="flex-row items-center gap-2">
@@ -68,7 +69,7 @@ export function CaptchaImage(state: CaptchaState): ReactElement {
         {captcha ? <ListenButton captchaId={captcha.captchaId} /> : <View className="w-11" />}
         <IconButton icon={RefreshCw} background="fill" label={t('captcha.reload')} onPress={replace} />
       </View>
-      <ErrorNotice error={error}>
+      <ErrorNotice error={isOnline ? error : undefined}>
         <Button variant="link" label={t('common.retry')} onPress={replace} />
       </ErrorNotice>
     </>

@@ -21,6 +21,7 @@ export function OtpInput({ value, onChangeValue, onSubmit, error }: OtpInputProp
   const [isFocused, setIsFocused] = useState(false);
   const [rejection, setRejection] = useState<string>();
   const message = rejection ?? error;
+  const caretIndex = isFocused ? value.length : undefined;
 
   return (
     <View className="gap-2.5">
@@ -29,11 +30,12 @@ export function OtpInput({ value, onChangeValue, onSubmit, error }: OtpInputProp
           {Array.from({ length: OTP_LENGTH }, (_, index) => (
             <View
               key={index}
-              className={`h-16 flex-1 items-center justify-center rounded-tile border ${getFieldClass(Boolean(message), isFocused && index === value.length)}`}
+              className={`h-16 flex-1 items-center justify-center rounded-tile border ${getFieldClass(Boolean(message), index === caretIndex)}`}
             >
               <Text variant="digit" weight="semibold" script="latin" maxFontSizeMultiplier={1.4}>
                 {value.charAt(index)}
               </Text>
+              {index === caretIndex ? <View className="absolute h-6 w-0.5 rounded-full bg-primary" /> : null}
             </View>
           ))}
         </View>
