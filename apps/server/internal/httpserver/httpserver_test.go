@@ -1,6 +1,7 @@
 package httpserver_test
 
 import (
+	"bufio"
 	"context"
 	"fmt"
 	"io"
@@ -52,6 +53,21 @@ func TestOversizedBodyIsRejectedWithOrWithoutALength(t *testing.T) {
 
 	guest.Send(http.MethodPost, "/otp", strings.NewReader(body)).RequireError(api.ErrorCodeRequestTooLarge)
 	guest.Send(http.MethodPost, "/otp", io.MultiReader(strings.NewReader(body))).RequireError(api.ErrorCodeRequestTooLarge)
+}
+
+func TestOversizedBodyIsRejectedBeforeItArrives(t *testing.T) {
+	connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", strings.TrimPrefix(servertest.Start(t).URL(), "http://"))
+	require.NoError(t, err)
+	defer connection.Close()
+	require.NoError(t, connection.SetDeadline(time.Now().Add(20*time.Second)))
+
+	_, err = io.WriteString(connection, "POST /otp HTTP/1.1\r\nHost: localhost\r\nContent-Length: 20000\r\n\r\n")
+	require.NoError(t, err)
+
+	response, err := http.ReadResponse(bufio.NewReader(connection), nil)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	assert.Equal(t, http.StatusRequestEntityTooLarge, response.StatusCode)
 }
 
 func TestChunkedBodyReachesTheHandler(t *testing.T) {

@@ -58,7 +58,7 @@ func limitDuration(c *gin.Context) {
 
 func limitBodySize(c *gin.Context) {
 	if c.Request.ContentLength > maxBodyBytes {
-		writeError(c, errBodyTooLarge)
+		rejectOversizedBody(c)
 		return
 	}
 	if c.Request.ContentLength >= 0 {
@@ -70,8 +70,14 @@ func limitBodySize(c *gin.Context) {
 	case err != nil:
 		writeError(c, errInvalidRequest)
 	case len(body) > maxBodyBytes:
-		writeError(c, errBodyTooLarge)
+		rejectOversizedBody(c)
 	default:
 		c.Request.Body = io.NopCloser(bytes.NewReader(body))
 	}
+}
+
+// rejectOversizedBody closes the connection. To keep it, net/http would read the rest of the body before it responds.
+func rejectOversizedBody(c *gin.Context) {
+	c.Header("Connection", "close")
+	writeError(c, errBodyTooLarge)
 }
