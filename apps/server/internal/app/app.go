@@ -20,9 +20,6 @@ import (
 	"mohar/server/internal/httpserver"
 )
 
-// DatabaseFileName is the name of the SQLite file in the data directory.
-const DatabaseFileName = "mohar.db"
-
 // App is a wired server that does not listen yet.
 type App struct {
 	// APIHandler serves the public API.
@@ -64,7 +61,7 @@ func New(ctx context.Context, settings config.Config, deps Dependencies) (*App, 
 	if err := os.MkdirAll(settings.DataDirectory, 0o700); err != nil {
 		return nil, fmt.Errorf("create DATA_DIRECTORY: %w", err)
 	}
-	db, err := database.Open(ctx, filepath.Join(settings.DataDirectory, DatabaseFileName))
+	db, err := database.Open(ctx, filepath.Join(settings.DataDirectory, database.FileName))
 	if err != nil {
 		return nil, err
 	}

@@ -35,7 +35,13 @@ type Authority struct {
 	*simulator.Simulator
 	Client *authority.Client
 
+	httpServer  *httptest.Server
 	faultByPath sync.Map
+}
+
+// Stop makes the authority refuse connections.
+func (a *Authority) Stop() {
+	a.httpServer.Close()
 }
 
 // InjectFault makes fault handle the next call of path, in place of the simulator.
@@ -80,19 +86,19 @@ func (s *Server) LockNumber(resident fixture.Resident) {
 	require.NoError(s.t, err)
 }
 
-func startAuthority(t *testing.T, clock clockwork.Clock) *Authority {
+func startAuthority(t testing.TB, clock clockwork.Clock) *Authority {
 	instance := &Authority{Simulator: simulatortest.Start(t, simulator.Config{Clock: clock}).Simulator}
-	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+	instance.httpServer = httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		if fault, exists := instance.faultByPath.LoadAndDelete(request.URL.Path); exists {
 			fault.(http.HandlerFunc)(writer, request)
 			return
 		}
 		instance.ServeHTTP(writer, request)
 	}))
-	t.Cleanup(server.Close)
+	t.Cleanup(instance.Stop)
 
 	var err error
-	instance.Client, err = authority.NewClient(authority.Config{URL: server.URL, Credential: simulatortest.Credential})
+	instance.Client, err = authority.NewClient(authority.Config{URL: instance.httpServer.URL, Credential: simulatortest.Credential})
 	require.NoError(t, err)
 	t.Cleanup(instance.Client.Close)
 	return instance

@@ -24,7 +24,7 @@ type Response struct {
 	Header http.Header
 	Body   []byte
 
-	t *testing.T
+	t testing.TB
 }
 
 // Decode requires status 200 and returns the JSON body.

@@ -5,6 +5,7 @@ package servertest
 import (
 	"bytes"
 	"log/slog"
+	"net/http"
 	"net/http/httptest"
 	"os"
 	"sync"
@@ -27,6 +28,9 @@ import (
 // CaptchaAnswer solves every captcha of a test server.
 const CaptchaAnswer = "135790"
 
+// appTimeout is how long the app waits. A request of any test fails if it takes longer.
+const appTimeout = 20 * time.Second
+
 // StartTime is the initial time of the clock, at the start of a TOTP step.
 var StartTime = time.Date(2027, time.March, 1, 9, 0, 0, 0, time.UTC)
 
@@ -47,7 +51,7 @@ type Server struct {
 	Authority *Authority
 	SMTP      *smtptest.Server
 
-	t            *testing.T
+	t            testing.TB
 	settings     config.Config
 	dependencies app.Dependencies
 	httpServer   *httptest.Server
@@ -56,7 +60,7 @@ type Server struct {
 }
 
 // Start starts a server with the default settings, which overrides can change. It stops when the test ends.
-func Start(t *testing.T, overrides ...func(*config.Config)) *Server {
+func Start(t testing.TB, overrides ...func(*config.Config)) *Server {
 	t.Helper()
 	settings, err := env.ParseAsWithOptions[config.Config](env.Options{
 		Environment: map[string]string{"DATA_DIRECTORY": t.TempDir(), "TRUSTED_PROXIES": "127.0.0.1"},
@@ -92,6 +96,15 @@ func Start(t *testing.T, overrides ...func(*config.Config)) *Server {
 	return server
 }
 
+// StartJobs runs the scheduled jobs until the test ends, and waits for the first centre sync.
+func (s *Server) StartJobs() {
+	var jobs sync.WaitGroup
+	jobs.Go(func() { s.App.RunJobs(s.t.Context()) })
+	s.t.Cleanup(jobs.Wait)
+	guest := s.NewGuest()
+	require.Eventually(s.t, func() bool { return guest.Get("/centres?pin=560001").Status == http.StatusOK }, appTimeout, 20*time.Millisecond)
+}
+
 // Restart replaces the server with a new one on the same database.
 func (s *Server) Restart() {
 	s.close()
@@ -101,6 +114,12 @@ func (s *Server) Restart() {
 // URL returns the base URL of the API.
 func (s *Server) URL() string {
 	return s.httpServer.URL
+}
+
+// CloseIdleConnections closes the pooled connections to the server and to the authority.
+func (s *Server) CloseIdleConnections() {
+	s.httpServer.Client().CloseIdleConnections()
+	s.Authority.Client.Close()
 }
 
 // ReadLog returns everything that the server has logged.
@@ -115,6 +134,7 @@ func (s *Server) open() {
 	s.App, err = app.New(s.t.Context(), s.settings, s.dependencies)
 	require.NoError(s.t, err)
 	s.httpServer = httptest.NewServer(s.App.APIHandler)
+	s.httpServer.Client().Timeout = appTimeout
 }
 
 func (s *Server) close() {

@@ -2,12 +2,13 @@ package servertest
 
 import (
 	"database/sql"
+	"errors"
 	"os"
 	"path/filepath"
 
 	"github.com/stretchr/testify/require"
 
-	"mohar/server/internal/app"
+	"mohar/server/internal/database"
 )
 
 // QueryInt returns the result of a query for one integer on the server's database.
@@ -34,6 +35,31 @@ func (s *Server) ReadDatabaseFiles() string {
 	return string(content)
 }
 
+// RestartWithReadOnlyDatabase restarts the server on a database that SQLite refuses to write, or
+// on a writable one again. Unlike file permissions, the header's write version also binds root.
+func (s *Server) RestartWithReadOnlyDatabase(isReadOnly bool) {
+	const writeVersionOffset, walVersion, unknownVersion = 18, 2, 3
+	writeVersion := byte(walVersion)
+	if isReadOnly {
+		writeVersion = unknownVersion
+	}
+	s.close()
+	file, err := os.OpenFile(s.getDatabasePath(), os.O_WRONLY, 0)
+	require.NoError(s.t, err)
+	_, err = file.WriteAt([]byte{writeVersion}, writeVersionOffset)
+	require.NoError(s.t, errors.Join(err, file.Close()))
+	s.open()
+}
+
+// LockDatabase holds the write lock from another connection until unlock is called.
+func (s *Server) LockDatabase() (unlock func()) {
+	db, err := sql.Open("sqlite3", s.getDatabasePath()+"?_txlock=immediate")
+	require.NoError(s.t, err)
+	tx, err := db.BeginTx(s.t.Context(), nil)
+	require.NoError(s.t, err)
+	return func() { require.NoError(s.t, errors.Join(tx.Rollback(), db.Close())) }
+}
+
 func (s *Server) getDatabasePath() string {
-	return filepath.Join(s.settings.DataDirectory, app.DatabaseFileName)
+	return filepath.Join(s.settings.DataDirectory, database.FileName)
 }
