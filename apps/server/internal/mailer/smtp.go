@@ -2,6 +2,8 @@ package mailer
 
 import (
 	"context"
+	"crypto/tls"
+	"crypto/x509"
 	"errors"
 	"fmt"
 	"net"
@@ -24,19 +26,30 @@ type SMTPConfig struct {
 	From     string `env:"SMTP_FROM,notEmpty"`
 	// RequiresTLS makes STARTTLS mandatory. Otherwise it is used when the server offers it.
 	RequiresTLS bool `env:"SMTP_REQUIRE_TLS" envDefault:"true"`
+	// RootCertificates is PEM text that replaces the system's trusted roots. The variable names its file.
+	RootCertificates string `env:"SMTP_CA_FILE,file"`
 }
 
 // SMTPSender is the Sender for production. It opens one connection for each call.
 type SMTPSender struct {
 	config SMTPConfig
+	// roots is nil for the system's trusted roots.
+	roots *x509.CertPool
 }
 
-// NewSMTPSender returns a sender, or an error if config.From is not a mail address.
+// NewSMTPSender returns a sender, or an error if config.From or config.RootCertificates is malformed.
 func NewSMTPSender(config SMTPConfig) (*SMTPSender, error) {
 	if err := mail.NewMsg().From(config.From); err != nil {
 		return nil, fmt.Errorf("parse SMTP_FROM: %w", err)
 	}
-	return &SMTPSender{config: config}, nil
+	if config.RootCertificates == "" {
+		return &SMTPSender{config: config}, nil
+	}
+	roots := x509.NewCertPool()
+	if !roots.AppendCertsFromPEM([]byte(config.RootCertificates)) {
+		return nil, errors.New("SMTP_CA_FILE holds no PEM certificate")
+	}
+	return &SMTPSender{config: config, roots: roots}, nil
 }
 
 // Send implements Sender.
@@ -93,7 +106,8 @@ func (s *SMTPSender) listOptions() []mail.Option {
 	if s.config.RequiresTLS {
 		tlsPolicy = mail.TLSMandatory
 	}
-	options := []mail.Option{mail.WithPort(s.config.Port), mail.WithTLSPolicy(tlsPolicy)}
+	tlsConfig := &tls.Config{ServerName: s.config.Host, RootCAs: s.roots}
+	options := []mail.Option{mail.WithPort(s.config.Port), mail.WithTLSPolicy(tlsPolicy), mail.WithTLSConfig(tlsConfig)}
 	if s.config.Username == "" {
 		return options
 	}

@@ -43,6 +43,32 @@ func TestNothingIsSentWithoutRequiredTLS(t *testing.T) {
 	assert.Empty(t, server.ListMessages(message.To))
 }
 
+func TestMessageIsSentAfterSTARTTLSAndAuthentication(t *testing.T) {
+	server := smtptest.StartWithTLS(t)
+
+	require.NoError(t, newSender(t, server.Config).Send(t.Context(), message))
+
+	assert.Len(t, server.ListMessages(message.To), 1)
+}
+
+func TestNothingIsSentWithAWrongPassword(t *testing.T) {
+	server := smtptest.StartWithTLS(t)
+	server.Config.Password = "wrong password"
+
+	require.ErrorContains(t, newSender(t, server.Config).Send(t.Context(), message), "535")
+
+	assert.Empty(t, server.ListMessages(message.To))
+}
+
+func TestNothingIsSentToAServerWithAnUntrustedCertificate(t *testing.T) {
+	server := smtptest.StartWithTLS(t)
+	server.Config.RootCertificates = ""
+
+	require.ErrorContains(t, newSender(t, server.Config).Send(t.Context(), message), "certificate")
+
+	assert.Empty(t, server.ListMessages(message.To))
+}
+
 func TestErrorDoesNotNameTheRejectedRecipient(t *testing.T) {
 	err := newSender(t, smtptest.Start(t).Config).Send(t.Context(), mailer.Message{To: smtptest.UnknownRecipient, Text: "text"})
 
