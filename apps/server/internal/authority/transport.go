@@ -77,14 +77,18 @@ type response interface {
 
 // fetch posts body to path and returns the validated response. idempotencyKey is empty for a query.
 func fetch[T response](ctx context.Context, c *Client, path, idempotencyKey string, body any) (T, error) {
-	var result, zero T
 	content, err := c.post(ctx, path, idempotencyKey, body, http.StatusOK)
 	if err != nil {
-		return zero, err
+		return *new(T), err
 	}
+	return decodeResponse[T](path, content)
+}
+
+func decodeResponse[T response](path string, content []byte) (T, error) {
+	var result T
 	// The decoding error is dropped because it can quote personal data.
 	if json.Unmarshal(content, &result) != nil || !result.isValid() {
-		return zero, fmt.Errorf("%w: response of %s violates the contract", ErrUnavailable, path)
+		return *new(T), fmt.Errorf("%w: response of %s violates the contract", ErrUnavailable, path)
 	}
 	return result, nil
 }

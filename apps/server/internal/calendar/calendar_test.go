@@ -41,3 +41,14 @@ func TestParseBirthDateRejectsInvalidDateWithoutQuotingIt(t *testing.T) {
 	require.Error(t, err)
 	assert.NotContains(t, err.Error(), "1991")
 }
+
+func FuzzParseBirthDate(f *testing.F) {
+	for _, seed := range []string{"1991-03-14", "1952", "2000-02-29", "1900-02-29", "0000", "14-03-1991", "1991-03-14T00:00:00Z", "+952", ""} {
+		f.Add(seed)
+	}
+	f.Fuzz(func(t *testing.T, dob string) {
+		if birthDate, err := calendar.ParseBirthDate(dob); err == nil {
+			assert.Equal(t, dob, birthDate.Format(time.DateOnly))
+		}
+	})
+}
