@@ -4,14 +4,13 @@ import { SCREEN_STATES } from './catalogue';
 import { reachState } from './catalogue/screen-state';
 import { test } from './support/fixtures';
 import { MOBILE_DIRECTORY } from './support/paths';
-import { waitForLayout } from './support/rendering';
+import { getTopLayer, waitForLayout } from './support/rendering';
 
 const MAX_EXTRA_HEIGHT = 1200;
 
 /** Returns the height of the content that scrolls out of view on the top screen or sheet. */
 function measureHiddenHeight(page: Page) {
-  return page.evaluate(() => {
-    const root = document.querySelector('[aria-modal="true"]') ?? document.body;
+  return getTopLayer(page).evaluate((root) => {
     const scrollViews = [...root.querySelectorAll('div')].filter((element) =>
       /auto|scroll/.test(getComputedStyle(element).overflowY),
     );

@@ -1,7 +1,7 @@
 import { failRequests, goOffline, stallRequests, stubResponse, timeOutRequests } from '../support/network';
-import type { Seed } from '../support/seed';
+import { HOLDER, type Seed } from '../support/seed';
 import { getTimestamp, MINUTE_MS } from './records';
-import { defineStates, guardByPin, HOLDER, type ScreenStates } from './screen-state';
+import { defineStates, guardByPin, type ScreenStates } from './screen-state';
 
 const LOCKED_HOLDER: Seed = { ...HOLDER, patchProfile: () => ({ numberLock: 'locked', bioLock: 'locked' }) };
 const HISTORY_PATH = '/authentication-history';

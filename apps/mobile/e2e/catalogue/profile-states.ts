@@ -1,9 +1,9 @@
 import { completeForm, confirmWithOtp, createPin, submitForm } from '../support/forms';
 import { goOffline, timeOutRequests } from '../support/network';
 import { FAMILY_NUMBERS, NUMBERS } from '../support/residents';
-import { getProfileId } from '../support/seed';
+import { HOLDER, getProfileId } from '../support/seed';
 import { MINUTE_MS } from './records';
-import { defineStates, guardByPin, HOLDER, REVOKED_HOLDER, type ScreenStates } from './screen-state';
+import { defineStates, guardByPin, REVOKED_HOLDER, type ScreenStates } from './screen-state';
 
 const WRONG_PIN = '1397';
 

@@ -13,9 +13,9 @@ import { denyPermissions, drawQrCode, grantCamera, pickImage } from '../support/
 import { failRequests, goOffline, stubResponse } from '../support/network';
 import type { Phone } from '../support/phone';
 import { MEERA, NUMBERS } from '../support/residents';
-import type { Seed } from '../support/seed';
+import { HOLDER, type Seed } from '../support/seed';
 import { DAY_MS, SHARE_FILE } from './records';
-import { defineStates, guardByPin, HOLDER, REVOKED_HOLDER, type ScreenStates } from './screen-state';
+import { defineStates, guardByPin, REVOKED_HOLDER, type ScreenStates } from './screen-state';
 
 function buildExpiringHolder(dayCount: number): Seed {
   const expiresAt = new Date(Date.now() + dayCount * DAY_MS);

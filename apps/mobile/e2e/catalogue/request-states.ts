@@ -1,8 +1,9 @@
 import type { ServiceRequest } from '../../src/shared/storage/records';
 import { submitRequestNumber } from '../support/forms';
 import { goOffline, timeOutRequests } from '../support/network';
+import { HOLDER } from '../support/seed';
 import { REQUESTS, SHARE_FILE } from './records';
-import { defineStates, HOLDER, type ScreenStates } from './screen-state';
+import { defineStates, type ScreenStates } from './screen-state';
 
 function getRequestPath({ requestNumber }: ServiceRequest) {
   return `/requests?selected=${requestNumber}`;

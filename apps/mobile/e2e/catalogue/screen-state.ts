@@ -1,7 +1,6 @@
 import type { TranslationKey } from '../../src/shared/i18n/i18n';
 import type { Phone } from '../support/phone';
-import { MEERA } from '../support/residents';
-import type { Seed } from '../support/seed';
+import { HOLDER, type Seed } from '../support/seed';
 
 /** How to reach one state of a screen or sheet. */
 export interface ScreenState {
@@ -22,7 +21,6 @@ export interface ScreenState {
 
 export type ScreenStates = Record<string, ScreenState>;
 
-export const HOLDER: Seed = { identityNumbers: [MEERA.identityNumber] };
 export const REVOKED_HOLDER: Seed = { ...HOLDER, patchProfile: () => ({ isRevoked: true }) };
 
 /** Fills the fields that each of `states` leaves out from `defaults`. */

@@ -12,8 +12,11 @@ import {
 import { failRequests, goOffline, stallRequests, stubResponse, timeOutRequests } from '../support/network';
 import type { Phone } from '../support/phone';
 import { MEERA, NUMBERS } from '../support/residents';
+import { HOLDER } from '../support/seed';
 import { MINUTE_MS } from './records';
-import { defineStates, guardByPin, HOLDER, REVOKED_HOLDER, type ScreenStates } from './screen-state';
+import { defineStates, guardByPin, REVOKED_HOLDER, type ScreenStates } from './screen-state';
+
+const FROZEN_TIME_MS = Date.parse('2027-01-01T10:00:12Z');
 
 const FORM_IDS = [
   'document',
@@ -165,8 +168,10 @@ export const SERVICE_STATES: ScreenStates = {
       expectedKey: 'otp.confirmWithTotp',
     },
     'holder-confirm-sheet-waiting': {
-      arrange: ({ page }) => page.clock.setFixedTime(Date.now()),
-      seed: { ...HOLDER, patchProfile: () => ({ consumedTotpStep: getTotpStep(Date.now()) }) },
+      // A real response would correct the frozen clock through its Date header.
+      arrange: (phone) =>
+        failRequests(phone, '/keys').then(() => phone.page.clock.setFixedTime(FROZEN_TIME_MS)),
+      seed: { ...HOLDER, patchProfile: () => ({ consumedTotpStep: getTotpStep(FROZEN_TIME_MS) }) },
       act: (phone) => phone.press('common.continue'),
       expectedKey: 'otp.nextTotpIn',
     },

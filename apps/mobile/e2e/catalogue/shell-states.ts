@@ -1,6 +1,7 @@
 import { goOffline } from '../support/network';
 import { FAMILY_NUMBERS, NUMBERS } from '../support/residents';
-import { defineStates, HOLDER, REVOKED_HOLDER, type ScreenStates } from './screen-state';
+import { HOLDER } from '../support/seed';
+import { defineStates, REVOKED_HOLDER, type ScreenStates } from './screen-state';
 
 const FAMILY = { identityNumbers: FAMILY_NUMBERS };
 

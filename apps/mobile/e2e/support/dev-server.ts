@@ -1,12 +1,15 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { expect } from '@playwright/test';
 import type { Schemas } from '../../src/shared/api/api-types';
 import { SERVER_BINARY_PATH } from './paths';
 import type { Resident } from './residents';
 
 export const CAPTCHA_ANSWER = '246810';
-export const OTP_PATTERN = /^\d{6}(?= is your Mohar code)/;
+export const OTP_PATTERN = /\d{6}(?= is your Mohar code)/;
 
 async function fetchJson<Body>(url: string, requestBody?: object): Promise<Body> {
   const response = await fetch(url, {
@@ -21,19 +24,21 @@ async function fetchJson<Body>(url: string, requestBody?: object): Promise<Body>
 /** One process of `apps/server/dev`, on free ports, with a client for its API and its simulator. */
 export class DevServer {
   apiUrl = '';
-  /** The server's structured log, from standard error. The simulator prints to standard output. */
+  /** The server's structured log, from standard error. */
   log = '';
-  readonly dataDirectory: string;
+  readonly dataDirectory = mkdtempSync(path.join(tmpdir(), 'mohar-e2e-'));
+  /** The banner and every SMS and mail, as the simulator prints them. */
+  standardOutput = '';
   private simulatorUrl = '';
   private readonly process: ChildProcess;
 
-  constructor(dataDirectory: string, requestStepInterval: string) {
-    this.dataDirectory = dataDirectory;
+  /** `requestStepInterval` is a Go duration. By default, a request keeps its first status. */
+  constructor(requestStepInterval = '1h') {
     this.process = spawn(SERVER_BINARY_PATH, {
       env: {
         PORT: '0',
         SIMULATOR_PORT: '0',
-        DATA_DIRECTORY: dataDirectory,
+        DATA_DIRECTORY: this.dataDirectory,
         REQUEST_STEP_INTERVAL: requestStepInterval,
         LOG_LEVEL: 'debug',
       },
@@ -42,17 +47,16 @@ export class DevServer {
 
   /** Resolves when the process has printed both of its addresses. */
   waitUntilListening() {
-    let standardOutput = '';
     return new Promise<void>((resolve, reject) => {
       const readAddresses = () => {
         const apiPort = /msg=listening .*address=\S*:(\d+)/.exec(this.log)?.[1];
-        const simulatorUrl = /Inbox +(http:\S+)\s/.exec(standardOutput)?.[1];
+        const simulatorUrl = /Inbox +(http:\S+)\s/.exec(this.standardOutput)?.[1];
         if (!apiPort || !simulatorUrl) return;
         this.apiUrl = `http://127.0.0.1:${apiPort}`;
         this.simulatorUrl = simulatorUrl;
         resolve();
       };
-      this.process.stdout?.on('data', (chunk) => (standardOutput += chunk)).on('data', readAddresses);
+      this.process.stdout?.on('data', (chunk) => (this.standardOutput += chunk)).on('data', readAddresses);
       this.process.stderr?.on('data', (chunk) => (this.log += chunk)).on('data', readAddresses);
       this.process.on('error', reject);
       this.process.on('close', (code) => reject(new Error(`server exited with code=${code}: ${this.log}`)));
@@ -61,6 +65,13 @@ export class DevServer {
 
   async stop() {
     if (this.process.kill('SIGKILL')) await once(this.process, 'close');
+    rmSync(this.dataDirectory, { recursive: true });
+  }
+
+  /** Returns the DER certificate that an operator hands to verifiers of eKYC files. */
+  readEkycCertificate() {
+    const { ekycKey } = JSON.parse(readFileSync(path.join(this.dataDirectory, 'keys/keyring.json'), 'utf8'));
+    return Buffer.from(ekycKey.x5c[0], 'base64');
   }
 
   listResidents() {
@@ -85,8 +96,8 @@ export class DevServer {
     return findOtp();
   }
 
-  /** Calls `path` as a guest would, after a captcha and an SMS code for `purpose`. */
-  async submitWithOtp<Body>(purpose: Schemas['Purpose'], path: string, residentIdentifier: string) {
+  /** Calls `apiPath` as a guest would, after a captcha and an SMS code for `purpose`. */
+  async submitWithOtp<Body>(purpose: Schemas['Purpose'], apiPath: string, residentIdentifier: string) {
     const { captchaId } = await fetchJson<Schemas['Captcha']>(`${this.apiUrl}/captcha`);
     const { challengeId } = await fetchJson<Schemas['Challenge']>(`${this.apiUrl}/otp`, {
       purpose,
@@ -94,7 +105,7 @@ export class DevServer {
       captcha: { id: captchaId, answer: CAPTCHA_ANSWER },
     });
     const otp = await this.getLatestOtp((await this.getResident(residentIdentifier)).mobile);
-    return fetchJson<Body>(this.apiUrl + path, { residentIdentifier, challengeId, otp });
+    return fetchJson<Body>(this.apiUrl + apiPath, { residentIdentifier, challengeId, otp });
   }
 
   registerResident(identityNumber: string) {

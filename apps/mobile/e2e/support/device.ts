@@ -26,5 +26,5 @@ export async function pickImage(phone: Phone, png: Buffer) {
 }
 
 export function drawQrCode(qrPayload: string): Promise<Buffer> {
-  return QRCode.toBuffer(qrPayload, { errorCorrectionLevel: 'L' });
+  return QRCode.toBuffer(qrPayload, { errorCorrectionLevel: 'L', scale: 6 });
 }

@@ -1,27 +1,34 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type Browser } from '@playwright/test';
 import type { LanguageCode } from '../../src/shared/i18n/languages';
 import { DevServer } from './dev-server';
 import { Phone } from './phone';
 import { startPreviewServer } from './preview-server';
+import { findLeakedSecrets, listSimulatorSecrets, recordSentSecrets } from './privacy-audit';
 
 export interface PhoneOptions {
   language: LanguageCode;
-  /** A Go duration. By default, a request keeps its first status for the whole test. */
-  requestStepInterval: string;
+  requestStepInterval: string | undefined;
 }
 
 interface TestFixtures {
   /** A server with its own empty database, so that tests share no cooldown, lock or registration. */
   server: DevServer;
+  /** What the phones have sent. After each test, the server's log and database must hold none of it. */
+  secrets: Set<string>;
   phone: Phone;
+  /** Another phone on the same server. */
+  secondPhone: Phone;
+}
+
+/** Opens a phone with its own storage, and with the context options of the running test. */
+export async function openPhone(browser: Browser, server: DevServer, language: LanguageCode = 'en') {
+  const context = await browser.newContext();
+  return new Phone(await context.newPage(), server, language);
 }
 
 export const test = base.extend<PhoneOptions & TestFixtures, { previewUrl: string }>({
   language: ['en', { option: true }],
-  requestStepInterval: ['1h', { option: true }],
+  requestStepInterval: [undefined, { option: true }],
 
   previewUrl: [
     async ({ browserName: _ }, provide) => {
@@ -35,22 +42,30 @@ export const test = base.extend<PhoneOptions & TestFixtures, { previewUrl: strin
   baseURL: ({ previewUrl }, provide) => provide(previewUrl),
 
   server: async ({ requestStepInterval }, provide) => {
-    const dataDirectory = await mkdtemp(path.join(tmpdir(), 'mohar-e2e-'));
-    const server = new DevServer(dataDirectory, requestStepInterval);
-    try {
-      await server.waitUntilListening();
-      await provide(server);
-    } finally {
-      await server.stop();
-      await rm(dataDirectory, { recursive: true });
-    }
+    const server = new DevServer(requestStepInterval);
+    await server.waitUntilListening();
+    await provide(server);
+    await server.stop();
   },
 
-  phone: async ({ server, page, language }, provide) => {
-    const pageErrors: Error[] = [];
-    page.on('pageerror', (error) => pageErrors.push(error));
-    await provide(new Phone(page, server, language));
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
-    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+  secrets: async ({ server }, provide) => {
+    const secrets = new Set<string>();
+    await provide(secrets);
+    const leakedSecrets = findLeakedSecrets(server, [...secrets, ...(await listSimulatorSecrets(server))]);
+    expect(leakedSecrets, "secrets in the server's log or database").toEqual([]);
+  },
+
+  phone: async ({ server, secrets, page, language }, provide) => {
+    recordSentSecrets(page, secrets);
+    const phone = new Phone(page, server, language);
+    await provide(phone);
+    await phone.close();
+  },
+
+  secondPhone: async ({ server, secrets, browser }, provide) => {
+    const phone = await openPhone(browser, server);
+    recordSentSecrets(phone.page, secrets);
+    await provide(phone);
+    await phone.close();
   },
 });

@@ -84,9 +84,24 @@ export async function submitRequestNumber(phone: Phone, requestNumber: string) {
   await phone.press('requests.trackSubmit');
 }
 
+/** Returns the 16 digits of the virtual ID on screen. */
+export async function readVirtualId(phone: Phone) {
+  return (await phone.getVisibleText(/^(\d{4} ){3}\d{4}$/).innerText()).replaceAll(' ', '');
+}
+
 export async function createPin(phone: Phone, repeatedPin = PIN) {
   await phone.expectText('pin.create');
   await phone.enterPin();
   await phone.expectText('pin.repeat');
   await phone.enterPin(repeatedPin);
+}
+
+export async function registerFirstProfile(phone: Phone) {
+  await completeForm(phone);
+  await createPin(phone);
+  await phone.expectText('profiles.open', { name: MEERA.name });
+}
+
+export async function confirmWithTotp(phone: Phone) {
+  await phone.press('otp.confirmWithTotp');
 }

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { TranslationKey } from '../../src/shared/i18n/i18n';
 import type { LanguageCode } from '../../src/shared/i18n/languages';
 import type { DevServer } from './dev-server';
-import { buildStorageEntries, PIN, type Seed } from './seed';
+import { buildStorageEntries, HOLDER, PIN, type Seed } from './seed';
 import { buildTranslationPattern, type Placeholders } from './translations';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -12,11 +12,20 @@ export class Phone {
   readonly page: Page;
   readonly server: DevServer;
   language: LanguageCode;
+  private readonly pageErrors: Error[] = [];
 
   constructor(page: Page, server: DevServer, language: LanguageCode) {
     this.page = page;
     this.server = server;
     this.language = language;
+    page.on('pageerror', (error) => this.pageErrors.push(error));
+  }
+
+  /** Fails if the app threw an uncaught error at any time. */
+  async close() {
+    await this.page.unrouteAll({ behavior: 'ignoreErrors' });
+    await this.page.context().close();
+    expect(this.pageErrors, 'uncaught errors in the app').toEqual([]);
   }
 
   /** Installs `seed`, then launches the app at `path`. Later launches keep what the app has stored. */
@@ -29,6 +38,11 @@ export class Phone {
       await buildStorageEntries(this.server, this.language, seed),
     );
     await this.restart(path);
+  }
+
+  async launchAsHolder(protectedPath: string) {
+    await this.launch(protectedPath, HOLDER);
+    await this.enterPin();
   }
 
   async restart(path = '/') {
@@ -71,12 +85,12 @@ export class Phone {
     await this.getControl('textbox', key).fill(value);
   }
 
-  getPinKey(digit: string) {
-    return this.page.getByRole('button', { name: digit, exact: true });
+  async openTab(key: TranslationKey) {
+    await this.getControl('tab', key).click();
   }
 
   async enterPin(pin = PIN) {
     await this.expectText('pin.progress', { digitCount: 0 });
-    for (const digit of pin) await this.getPinKey(digit).click();
+    for (const digit of pin) await this.page.getByRole('button', { name: digit, exact: true }).click();
   }
 }

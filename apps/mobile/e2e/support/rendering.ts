@@ -7,3 +7,8 @@ export async function waitForLayout(page: Page) {
     for (let frameIndex = 0; frameIndex < 2; frameIndex++) await new Promise(requestAnimationFrame);
   });
 }
+
+/** Returns the open sheet, or the whole page when none is open. */
+export function getTopLayer(page: Page) {
+  return page.locator('body, [aria-modal="true"]').last();
+}

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { createFakeDevice } from '../../dev/fake-device';
 import type { LanguageCode } from '../../src/shared/i18n/languages';
 import { LocalStore } from '../../src/shared/storage/local-store';
@@ -5,6 +6,7 @@ import { PinStore, type PinRecord } from '../../src/shared/storage/pin-store';
 import type { Profile, Settings, StoredData } from '../../src/shared/storage/records';
 import { SECURE_STORE_KEYS } from '../../src/shared/storage/secure-store-keys';
 import type { DevServer } from './dev-server';
+import { MEERA } from './residents';
 
 export const PIN = '2580';
 
@@ -18,6 +20,8 @@ export interface Seed extends Partial<Pick<StoredData, 'requests' | 'shareFiles'
   /** Changes the stored PIN record. Null removes it. */
   pinRecord?: Partial<PinRecord> | null;
 }
+
+export const HOLDER: Seed = { identityNumbers: [MEERA.identityNumber] };
 
 export function getProfileId(index: number) {
   return `profile-${index}`;
@@ -53,4 +57,10 @@ export async function buildStorageEntries(server: DevServer, language: LanguageC
     await device.secureStore.setItem(SECURE_STORE_KEYS.pin, JSON.stringify(record));
   }
   return [...storage];
+}
+
+/** Decrypts a copy of what the app in `page` has stored. */
+export async function readStoredData(page: Page) {
+  const storage = new Map<string, string>(await page.evaluate(() => Object.entries(localStorage)));
+  return (await LocalStore.open(createFakeDevice(storage))).getData();
 }

@@ -5,7 +5,7 @@ import type { LanguageCode } from '../../src/shared/i18n/languages';
 export type Placeholders = Record<string, string | number>;
 
 /** The invisible marks and isolates that the app adds to text in a right-to-left language. */
-const DIRECTION_MARKS = '[\\u200e\\u200f\\u2066-\\u2069]*';
+export const DIRECTION_MARKS = '[\\u200e\\u200f\\u2066-\\u2069]*';
 
 function flattenCatalogue(section: object, keyPrefix = ''): [string, string][] {
   return Object.entries(section).flatMap(([name, value]): [string, string][] =>
