@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackGuard } from '../../../shared/components/back-guard';
 import { Header, StepIndicator } from '../../../shared/components/header';
@@ -59,11 +60,15 @@ export function ServiceFlow<Outcome>({
   const { form, codeFlow, submission, isReviewing, closeReview, holderAction, closeHolderAction } =
     serviceForm;
   const { isDirty } = form.formState;
+  const isGuestTotp = useWatch({
+    control: form.control,
+    compute: (values) => values.channel === 'totp' && Boolean(definition.acceptsGuestTotp?.(values)),
+  });
 
   function getSubmitLabel(): string {
     if (definition.hasReview && !isReviewing) return t('services.review');
     if (!definition.purpose) return t('services.verify');
-    return t(holder || form.watch('channel') === 'totp' ? 'common.continue' : 'otp.send');
+    return t(holder || isGuestTotp ? 'common.continue' : 'otp.send');
   }
 
   if (codeFlow.block.isBlocked) return <BlockedScreen title={title} endTimeMs={codeFlow.block.endTimeMs} />;
