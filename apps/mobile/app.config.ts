@@ -61,7 +61,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       ].map((name) => `android.permission.${name}`),
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         { image: './assets/splash-icon.png', imageWidth: 132, backgroundColor: '#150d3b' },

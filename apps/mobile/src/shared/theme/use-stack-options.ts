@@ -1,11 +1,6 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useColors } from './theme-context';
 
 export function useStackOptions(): NativeStackNavigationOptions {
-  return {
-    headerShown: false,
-    animation: useReducedMotion() ? 'none' : 'default',
-    contentStyle: { backgroundColor: useColors().background },
-  };
+  return { headerShown: false, animation: useReducedMotion() ? 'none' : 'default' };
 }
