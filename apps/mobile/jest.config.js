@@ -20,6 +20,11 @@ const ES_MODULE_PACKAGES = [
   'otpauth',
   'p-limit',
   'yocto-queue',
+  'fontkit',
+  'brotli',
+  'dfa',
+  'restructure',
+  'unicode-(properties|trie)',
 ];
 
 /** @type {import('jest').Config} */

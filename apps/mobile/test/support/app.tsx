@@ -1,19 +1,16 @@
 import path from 'node:path';
-import { act, cleanupAsync } from '@testing-library/react-native';
+import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
+import type { ReactNode } from 'react';
 import { AppProviders } from '../../src/features/shell/components/app-providers';
-import { phone, server } from './environment';
+import { skipTime } from './clock';
+import { phone } from './environment';
 import { getDependencies, readStoredData, seedSettings } from './seed';
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../../src/app');
 // Each round runs one link of a chain of effect, request, query notification and render.
 const FLUSH_ROUND_COUNT = 6;
-
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 /** Runs `action`, then the promises, effects and immediate timers that follow from it. */
 export async function runAndFlush(action: () => unknown): Promise<void> {
@@ -39,23 +36,18 @@ export async function launchApp(initialUrl = '/'): Promise<void> {
   await restartApp(initialUrl);
 }
 
+/** Renders components inside the app's providers, without a router. */
+export async function renderInApp(children: ReactNode): Promise<void> {
+  render(<AppProviders dependencies={getDependencies()}>{children}</AppProviders>);
+  await runAndFlush(() => undefined);
+}
+
 export function openLink(href: string): Promise<void> {
   return runAndFlush(() => router.navigate(href));
 }
 
 export function advanceTime(durationMs: number): Promise<void> {
   return runAndFlush(() => jest.advanceTimersByTime(durationMs));
-}
-
-/** Lets time pass with no timer running, as for a suspended or closed app. */
-export function skipTime(durationMs: number): void {
-  jest.setSystemTime(Date.now() + durationMs);
-}
-
-/** Changes the phone's clock setting. The server's clock stays correct. */
-export function shiftPhoneClock(shiftMs: number): void {
-  skipTime(shiftMs);
-  server.clockOffsetMs -= shiftMs;
 }
 
 export function setAppState(appState: 'active' | 'inactive' | 'background'): Promise<void> {

@@ -1,9 +1,17 @@
+import { AxiosError } from 'axios';
+import { saveShareFile } from '../../src/features/files/lib/share-files';
 import type { Schemas } from '../../src/shared/api/api-types';
 import { createI18n } from '../../src/shared/i18n/i18n';
 import { launchRuntime, type AppDependencies, type Runtime } from '../../src/shared/runtime/runtime';
 import { LocalStore } from '../../src/shared/storage/local-store';
 import { PinStore } from '../../src/shared/storage/pin-store';
-import type { Profile, ServiceRequest, Settings, StoredData } from '../../src/shared/storage/records';
+import type {
+  Profile,
+  ServiceRequest,
+  Settings,
+  ShareFile,
+  StoredData,
+} from '../../src/shared/storage/records';
 import { API_URL } from '../fake-api/fake-api';
 import { RESIDENTS, type Resident } from '../fake-api/records';
 import { TEST_QR_JWK } from '../qr-fixtures';
@@ -19,7 +27,10 @@ export function getDependencies(): AppDependencies {
     device: phone.device,
     apiUrl: API_URL,
     initialTrustedKeys: [TEST_QR_JWK],
-    httpAdapter: server.adapter,
+    httpAdapter: (config) =>
+      phone.isOnline
+        ? server.adapter(config)
+        : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
   };
 }
 
@@ -63,4 +74,9 @@ export async function seedRequests(
   const records = types.map((type) => ({ ...buildRequestRecord(server, type), ...patch }));
   await seedData(({ requests }) => ({ requests: [...requests, ...records] }));
   return records;
+}
+
+export async function seedShareFile(profileId?: string): Promise<ShareFile> {
+  const content = Uint8Array.of(1, 2, 3);
+  return saveShareFile(await startRuntime(), { kind: 'ekyc', profileId, content, shareCode: 'AB12' });
 }

@@ -12,6 +12,10 @@ jest.mock('expo-network', () => jest.requireActual('./expo-fakes').network);
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 
 // Expo Router's testing library installs this mock, which lacks one hook.
 jest.mock('react-native-reanimated/mock', () => ({
