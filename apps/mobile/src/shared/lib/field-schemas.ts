@@ -6,7 +6,7 @@ import { isValidEnrolmentId, isValidIdentityNumber, isValidVirtualId } from './i
 export type ValidationKey = keyof Catalogue['validation'];
 export type FieldSchema = z.ZodType<string>;
 
-const MOBILE_NUMBER = /^(?:\+91|0091|91|0)?([6-9]\d{9})$/;
+const MOBILE_NUMBER = /^(?:\+91|0{0,2}91)?0?([6-9]\d{9})$/;
 const CONTACT = /^([6-9]\d{9}|[A-Za-z0-9._+-]+@[A-Za-z0-9-]+(\.[A-Za-z0-9-]+)+)$/;
 
 // A slip prints `ddMMyyyy` where the ID holds `yyyyMMdd`. No month is 20, so the two cannot be confused.

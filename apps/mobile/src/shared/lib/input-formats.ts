@@ -19,10 +19,18 @@ export type InputRejection = InputFormat['characterError'] | 'englishOnly' | 'to
 export type InputResult = { value: string } | { rejection: InputRejection };
 
 const NON_ENGLISH_CHARACTER = /[\u00c0-\u1fff\u2e80-\uffff]/;
-const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 function removeSeparators(text: string): string {
   return text.replace(/[\s-]/g, '');
+}
+
+/** Joins pasted lines with commas. A trailing space stays, because the user may be about to type a word. */
+function joinLines(text: string): string {
+  return text
+    .replace(/^\s*\n\s*|\s*\n\s*$/g, '')
+    .replace(/,?\s*\n\s*/g, ', ')
+    .replace(/\s/g, ' ');
 }
 
 function createDigitFormat(maxLength: number): InputFormat {
@@ -37,7 +45,7 @@ function createDigitFormat(maxLength: number): InputFormat {
 
 function createTextFormat(maxLength: number): InputFormat {
   return {
-    normalize: (text) => text.replace(/,?\s*\n\s*/g, ', ').replace(/\s/g, ' '),
+    normalize: joinLines,
     characterPattern: /^[A-Za-z0-9 ,./#-]*$/,
     characterError: 'symbolNotAllowed',
     symbols: ', . / - #',
@@ -88,7 +96,9 @@ export const INPUT_FORMATS = {
 } satisfies Record<string, InputFormat>;
 
 export function parseInput(text: string, format: InputFormat): InputResult {
-  const value = format.normalize(text.replace(INVISIBLE_CHARACTERS, '').replace(/[\u2010-\u2015]/g, '-'));
+  const value = format.normalize(
+    text.replace(INVISIBLE_CHARACTERS, '').replace(/[\u2010-\u2015\u2212]/g, '-'),
+  );
   if (NON_ENGLISH_CHARACTER.test(value)) return { rejection: 'englishOnly' };
   if (!format.characterPattern.test(value)) return { rejection: format.characterError };
   if (value.length > format.maxLength) return { rejection: 'tooLong' };
