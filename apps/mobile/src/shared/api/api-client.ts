@@ -1,4 +1,5 @@
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
+import { AppError } from '../lib/app-error';
 import type { CentreQuery, Holder, Schemas } from './api-types';
 import type { HolderSessions } from './holder-sessions';
 
@@ -54,7 +55,9 @@ export class ApiClient {
     holder?: Holder,
   ): Promise<DownloadedFile> {
     const response = await this.postForFile(`/service/${type}`, request, holder);
-    return { content: new Uint8Array(response.data), requestNumber: response.headers['x-request-number'] };
+    const requestNumber = response.headers['x-request-number'];
+    if (!requestNumber) throw new AppError('unknown', `response for type=${type} has no X-Request-Number`);
+    return { content: new Uint8Array(response.data), requestNumber };
   }
 
   async createShareFile(request: Schemas['ShareRequest'], holder: Holder): Promise<Uint8Array> {

@@ -14,7 +14,8 @@ export interface HttpClientOptions {
   apiUrl: string;
   adapter?: AxiosAdapter;
   isOnline: () => boolean;
-  onServerTime: (serverTimeMs: number) => Promise<void>;
+  /** Receives each `Date` header, with the phone time at which its request was sent. */
+  onServerTime: (serverTimeMs: number, requestTimeMs: number) => Promise<void>;
 }
 
 /** The error body of a file request arrives as bytes, and a proxy's error body is not JSON. */
@@ -53,14 +54,17 @@ export function createHttpClient({
     transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
   });
 
-  async function reportServerTime(response: AxiosResponse | undefined): Promise<void> {
-    const serverTimeMs = Date.parse(String(response?.headers.date));
-    if (!Number.isNaN(serverTimeMs)) await onServerTime(serverTimeMs);
+  const requestTimes = new WeakMap<object, number>();
+
+  async function reportServerTime({ config, headers }: AxiosResponse): Promise<void> {
+    const serverTimeMs = Date.parse(String(headers.date));
+    if (!Number.isNaN(serverTimeMs)) await onServerTime(serverTimeMs, requestTimes.get(config) ?? Date.now());
   }
 
   client.interceptors.request.use((config) => {
     if (!isOnline())
       throw new AppError('offline', `request to ${config.url} was not sent: the phone is offline`);
+    requestTimes.set(config, Date.now());
     return config;
   });
   client.interceptors.response.use(
@@ -70,7 +74,7 @@ export function createHttpClient({
     },
     async (error: unknown) => {
       if (!isAxiosError(error)) throw error;
-      await reportServerTime(error.response);
+      if (error.response) await reportServerTime(error.response);
       throw convertError(error);
     },
   );

@@ -12,7 +12,7 @@ import { LocalStore } from '../storage/local-store';
 import { PinStore } from '../storage/pin-store';
 import type { Tone } from '../theme/colors';
 
-// The Date header has a resolution of one second and arrives late on a slow network.
+// The Date header has a resolution of one second, and a smaller error changes no TOTP result.
 const CLOCK_TOLERANCE_MS = 5000;
 
 /** What an entry point passes to the app root. */
@@ -51,9 +51,15 @@ function createApiClient(
   store: LocalStore,
   session: StoreApi<SessionState>,
 ): ApiClient {
-  async function saveClockOffset(serverTimeMs: number): Promise<void> {
-    const measuredOffsetMs = serverTimeMs - Date.now();
-    if (Math.abs(measuredOffsetMs - store.getData().settings.clockOffsetMs) < CLOCK_TOLERANCE_MS) return;
+  async function saveClockOffset(serverTimeMs: number, requestTimeMs: number): Promise<void> {
+    const storedOffsetMs = store.getData().settings.clockOffsetMs;
+    // The server read its clock at some time since the request, which is minutes ago if the app was
+    // suspended. The measurement is the offset in that range that is closest to the stored one.
+    const measuredOffsetMs = Math.min(
+      Math.max(storedOffsetMs, serverTimeMs - Date.now()),
+      serverTimeMs - requestTimeMs,
+    );
+    if (Math.abs(measuredOffsetMs - storedOffsetMs) < CLOCK_TOLERANCE_MS) return;
     const clockOffsetMs =
       Math.abs(measuredOffsetMs) < CLOCK_TOLERANCE_MS ? 0 : Math.round(measuredOffsetMs / 1000) * 1000;
     // A full disk must not fail the response; the next response tries again.
