@@ -25,7 +25,7 @@ export function useCodeFlow(formName: string, holder: Profile | undefined): Code
   const { api } = runtime;
   const [challenge, setChallenge] = useState<ActiveChallenge>();
   const [totpConfirmation] = useState(() => new TotpConfirmation(runtime));
-  const block = useOtpBlock(`${formName}:${holder?.id ?? 'guest'}`);
+  const block = useOtpBlock(formName, holder?.id);
 
   async function runStep(step: () => Promise<void>): Promise<void> {
     try {

@@ -2,7 +2,7 @@ import { ApiError } from '../../../shared/lib/app-error';
 import { useIsBefore } from '../../../shared/lib/use-clock';
 import { useRuntime, useStoredData } from '../../../shared/runtime/runtime-context';
 
-const DEFAULT_BLOCK_SECONDS = 30 * 60;
+const BLOCK_SECONDS = 30 * 60;
 
 export interface OtpBlock {
   isBlocked: boolean;
@@ -12,8 +12,9 @@ export interface OtpBlock {
 }
 
 /** The block of one form after three wrong codes. It is stored, so it survives a restart. */
-export function useOtpBlock(formKey: string): OtpBlock {
+export function useOtpBlock(formName: string, profileId: string | undefined): OtpBlock {
   const { store } = useRuntime();
+  const formKey = `${formName}:${profileId ?? 'guest'}`;
   const endTimeMs = useStoredData((data) => data.settings.otpBlockEndTimes[formKey] ?? 0);
 
   async function recordBlock(error: unknown): Promise<boolean> {
@@ -21,7 +22,9 @@ export function useOtpBlock(formKey: string): OtpBlock {
     const activeBlocks = Object.entries(store.getData().settings.otpBlockEndTimes).filter(
       ([, endTime]) => endTime > Date.now(),
     );
-    const blockMs = (error.retryAfterSeconds ?? DEFAULT_BLOCK_SECONDS) * 1000;
+    const serverBlockSeconds = error.retryAfterSeconds ?? BLOCK_SECONDS;
+    // A guest form serves every resident, so one resident's daily limit must not block it for a day.
+    const blockMs = (profileId ? serverBlockSeconds : Math.min(serverBlockSeconds, BLOCK_SECONDS)) * 1000;
     await store.updateSettings({
       otpBlockEndTimes: { ...Object.fromEntries(activeBlocks), [formKey]: Date.now() + blockMs },
     });
