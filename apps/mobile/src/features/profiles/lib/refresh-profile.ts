@@ -25,6 +25,8 @@ export async function refreshProfile({ api, store }: Runtime, profile: Profile):
   await store.update(({ profiles, requests }) => ({
     profiles: patchRecord(profiles, id, {
       bioTempUntil: undefined,
+      // The server consumes a step for one seed only.
+      consumedTotpStep: undefined,
       ...fields,
       ...credentials,
       lastSyncedAt: new Date().toISOString(),
