@@ -34,7 +34,10 @@ export function addRequest(
   return upsertRecord(requests, { ...defaults, ...storedRequest, ...newRequest });
 }
 
-export function applyStatusReports({ store }: Runtime, reports: Schemas['StatusReport'][]): Promise<void> {
+export function applyStatusReports(
+  { store }: Pick<Runtime, 'store'>,
+  reports: Schemas['StatusReport'][],
+): Promise<void> {
   const lastCheckedAt = new Date().toISOString();
   const reportsByNumber = new Map(reports.map((report) => [report.requestNumber, report]));
   return store.update(({ requests }) => ({
@@ -48,7 +51,7 @@ export function applyStatusReports({ store }: Runtime, reports: Schemas['StatusR
 }
 
 /** Checks every open request, least recently checked first. It stops at a failure and keeps what it got. */
-export async function refreshRequests(runtime: Runtime): Promise<void> {
+export async function refreshRequests(runtime: Pick<Runtime, 'api' | 'store'>): Promise<void> {
   const openRequests = runtime.store
     .getData()
     .requests.filter(isRequestOpen)
