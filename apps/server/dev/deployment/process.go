@@ -37,7 +37,7 @@ func (d *Deployment) Start(ctx context.Context, binaryPath string) (*Process, er
 	}
 	defer logFile.Close()
 
-	p := &Process{command: exec.CommandContext(ctx, binaryPath), logPath: logFile.Name(), exited: make(chan struct{})} //nolint:gosec // BuildBinary made the file.
+	p := &Process{command: exec.CommandContext(ctx, binaryPath), logPath: logFile.Name(), exited: make(chan struct{})}
 	p.command.Stdout, p.command.Stderr, p.command.Env = logFile, logFile, []string{}
 	for name, value := range d.Environment {
 		p.command.Env = append(p.command.Env, name+"="+value)

@@ -16,8 +16,7 @@ import (
 	"mohar/server/dev/apiclient"
 	"mohar/server/dev/deployment"
 	"mohar/server/dev/simulator"
-	// The binaries are built from this package, so a change to it must invalidate cached test results.
-	_ "mohar/server/internal/production"
+	_ "mohar/server/internal/production" // A change to the binaries' source must invalidate cached test results.
 )
 
 const moduleDirectory = "../.."

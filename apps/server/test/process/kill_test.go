@@ -1,7 +1,6 @@
 package process_test
 
 import (
-	"errors"
 	"net/http"
 	"sync"
 	"testing"
@@ -57,7 +56,7 @@ func killUnderLoad[Result any](t *testing.T, surroundings *deployment.Deployment
 
 	err := load.Wait()
 	require.Error(t, err, "the kill must interrupt the load")
-	require.False(t, errors.As(err, new(apiclient.ResponseError)), err)
+	require.NotErrorAs(t, err, new(apiclient.ResponseError))
 	require.GreaterOrEqual(t, len(acknowledged), killAfterCount)
 	return acknowledged
 }
