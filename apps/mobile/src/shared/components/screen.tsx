@@ -8,8 +8,8 @@ import { Notice } from './notice';
 export const SCREEN_PADDING = 20;
 export const TAB_BAR_HEIGHT = 72;
 const CONTENT_GAP = 18;
-// Above this text size, a fixed footer and the keyboard would leave no room for the fields.
-const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
+// Above this text size, a fixed banner or footer and the keyboard would leave no room for the fields.
+const MAX_FIXED_BAR_FONT_SCALE = 1.3;
 
 /** The padding of scrolling content, clear of the home bar and, on a tab, of the floating tab bar. */
 export function useContentPadding(isTab: boolean): ViewStyle {
@@ -21,50 +21,67 @@ export function useContentPadding(isTab: boolean): ViewStyle {
   };
 }
 
-interface ScreenFrameProps extends PropsWithChildren {
-  header?: ReactNode;
-  /** Shown in a banner while the phone is offline. */
-  offlineMessage?: string;
-}
-
-/** The background, safe area and header of a screen whose content scrolls by itself. */
-export function ScreenFrame({ header, offlineMessage, children }: ScreenFrameProps): ReactElement {
-  const { top } = useSafeAreaInsets();
+/** Renders nothing while the phone is online. */
+export function OfflineBanner({
+  message,
+  className,
+}: {
+  message: string;
+  className?: string;
+}): ReactElement | null {
+  if (useIsOnline()) return null;
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: top + 6 }}>
-      <View className="pb-1">{header}</View>
-      {offlineMessage ? <OfflineBanner message={offlineMessage} /> : null}
-      {children}
+    <View className={className}>
+      <Notice tone="warning" message={message} />
     </View>
   );
 }
 
-function OfflineBanner({ message }: { message: string }): ReactElement | null {
-  if (useIsOnline()) return null;
+interface ScreenFrameProps extends PropsWithChildren {
+  header?: ReactNode;
+}
+
+/** The background, safe area and header of a screen whose content scrolls by itself. */
+export function ScreenFrame({ header, children }: ScreenFrameProps): ReactElement {
+  const { top } = useSafeAreaInsets();
   return (
-    <View className="px-5 pb-1 pt-2">
-      <Notice tone="warning" message={message} />
+    <View className="flex-1 bg-background" style={{ paddingTop: top + 6 }}>
+      <View className="pb-1">{header}</View>
+      {children}
     </View>
   );
 }
 
 interface ScreenProps extends ScreenFrameProps {
   isTab?: boolean;
+  /** Shown in a banner while the phone is offline. */
+  offlineMessage?: string;
   /** The main action. It stays at the bottom and rises above the keyboard. */
   footer?: ReactNode;
 }
 
-export function Screen({ isTab = false, footer, children, ...frame }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  isTab = false,
+  offlineMessage,
+  footer,
+  children,
+}: ScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const padding = useContentPadding(isTab);
   const [footerHeight, setFooterHeight] = useState(0);
-  const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE && Boolean(footer);
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FIXED_BAR_FONT_SCALE;
+  const isFooterFixed = !hasLargeText && Boolean(footer);
 
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame header={header}>
+      {offlineMessage && !hasLargeText ? (
+        <OfflineBanner message={offlineMessage} className="px-5 pb-1 pt-2" />
+      ) : null}
       <KeyboardAwareScrollView
         bottomOffset={(isFooterFixed ? footerHeight : 0) + 2 * SCREEN_PADDING}
         keyboardShouldPersistTaps="handled"
+        tabIndex={0}
         style={{ flex: 1 }}
         contentContainerStyle={[
           { flexGrow: 1, gap: CONTENT_GAP },
@@ -72,6 +89,7 @@ export function Screen({ isTab = false, footer, children, ...frame }: ScreenProp
           isFooterFixed && { paddingBottom: SCREEN_PADDING },
         ]}
       >
+        {offlineMessage && hasLargeText ? <OfflineBanner message={offlineMessage} /> : null}
         {children}
         {footer && !isFooterFixed ? <View className="grow justify-end gap-2.5">{footer}</View> : null}
       </KeyboardAwareScrollView>

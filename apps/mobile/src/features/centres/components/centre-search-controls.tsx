@@ -8,6 +8,7 @@ import { Button } from '../../../shared/components/button';
 import { Input } from '../../../shared/components/input';
 import { Notice } from '../../../shared/components/notice';
 import { RetryNotice } from '../../../shared/components/retry-notice';
+import { OfflineBanner } from '../../../shared/components/screen';
 import { Text } from '../../../shared/components/text';
 import { useDateFormat } from '../../../shared/i18n/use-date-format';
 import { INPUT_FORMATS } from '../../../shared/lib/input-formats';
@@ -42,6 +43,7 @@ export function CentreSearchControls({
 
   return (
     <View className="gap-2.5">
+      <OfflineBanner message={t('centres.offline')} />
       {permission.status === 'denied' && !search.centres ? (
         <Notice tone="primary" icon={MapPinOff} message={t('centres.denied')}>
           <Button variant="link" label={t('common.openSettings')} onPress={permission.openSettings} />

@@ -59,7 +59,7 @@ export function CentresScreen(): ReactElement {
     );
   }
   return (
-    <ScreenFrame header={header} offlineMessage={t('centres.offline')}>
+    <ScreenFrame header={header}>
       <FlashList
         data={search.centres}
         keyExtractor={({ id }) => id}

@@ -133,7 +133,7 @@ export function ScanResultScreen({
       <View style={{ paddingTop: top + 6, backgroundColor: TONE_GRADIENTS[STATUS_STYLES[status].tone][0] }}>
         <Header color="white" />
       </View>
-      <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView tabIndex={0} bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
         {result.status === 'valid' ? (
           <ValidResult identityFields={result.identityFields} />
         ) : (

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../../shared/components/button';
 import { TabHeader } from '../../../shared/components/header';
 import { RetryNotice } from '../../../shared/components/retry-notice';
-import { Screen, ScreenFrame, useContentPadding } from '../../../shared/components/screen';
+import { OfflineBanner, Screen, ScreenFrame, useContentPadding } from '../../../shared/components/screen';
 import { ScreenMessage } from '../../../shared/components/screen-message';
 import { ConfirmationSheet } from '../../../shared/components/sheet';
 import { useRuntime, useStoredData } from '../../../shared/runtime/runtime-context';
@@ -63,7 +63,7 @@ export function RequestsScreen(): ReactElement {
     );
   }
   return (
-    <ScreenFrame header={header} offlineMessage={t('requests.offline')}>
+    <ScreenFrame header={header}>
       <FlashList
         data={requests}
         extraData={expandedRequest.id}
@@ -76,7 +76,12 @@ export function RequestsScreen(): ReactElement {
             <RequestRow request={item} onPress={() => router.setParams({ selected: item.requestNumber })} />
           )
         }
-        ListHeaderComponent={<RetryNotice error={refresh.error} onRetry={refresh.run} />}
+        ListHeaderComponent={
+          <>
+            <OfflineBanner message={t('requests.offline')} className="pb-2" />
+            <RetryNotice error={refresh.error} onRetry={refresh.run} />
+          </>
+        }
         // A new request is inserted at the top and must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={refresh.isPending}
