@@ -1,4 +1,4 @@
-// Package database opens the SQLite file with one writer connection and a pool of readers.
+// Package database opens the SQLite file with one writer, which commits in groups, and a pool of readers.
 package database
 
 import (
@@ -46,7 +46,8 @@ func Open(ctx context.Context, path string) (*Database, error) {
 	if err := errors.Join(writer.Exec(autoCheckpointPragma).Error, applyMigrations(ctx, writer)); err != nil {
 		return nil, errors.Join(fmt.Errorf("migrate database %s: %w", path, err), closePool(writer))
 	}
-	reader, err := openPool(path, readerOptions, runtime.GOMAXPROCS(0))
+	// The extra connection keeps a checkpoint, which waits for the disk, from delaying a read.
+	reader, err := openPool(path, readerOptions, runtime.GOMAXPROCS(0)+1)
 	if err != nil {
 		return nil, errors.Join(err, closePool(writer))
 	}
