@@ -143,16 +143,20 @@ describe("the holder's TOTP", () => {
     await expectOneOrder();
   });
 
-  test('makes one order when the sheet is closed and opened again after a lost response', async () => {
-    server.loseNextResponse(ORDER_ROUTE);
-    await continueWithTotp();
-    await advanceTime(40 * SECOND_MS);
-    await press(t('common.close'));
+  test.each(['otp.confirmWithTotp', 'otp.useSms'])(
+    'makes one order when the sheet is opened again after a lost response, and %s is pressed',
+    async (buttonKey) => {
+      server.loseNextResponse(ORDER_ROUTE);
+      await continueWithTotp();
+      await advanceTime(40 * SECOND_MS);
+      await press(t('common.close'));
+      await press(t('common.continue'));
 
-    await continueWithTotp();
+      await press(t(buttonKey));
 
-    await expectOneOrder();
-  });
+      await expectOneOrder();
+    },
+  );
 
   test('is submitted once by a double tap', async () => {
     await press(t('common.continue'));

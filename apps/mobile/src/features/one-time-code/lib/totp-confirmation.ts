@@ -46,6 +46,11 @@ export class TotpConfirmation {
     await this.saveConsumedStep(holder, step);
   }
 
+  /** Reports whether an attempt at `action` failed in a way that leaves its effect unknown. */
+  isUnresolved({ key }: CodeAction): boolean {
+    return key === this.actionKey && this.challengeId !== undefined;
+  }
+
   private reset(): void {
     this.challengeId = undefined;
     this.unansweredStep = undefined;

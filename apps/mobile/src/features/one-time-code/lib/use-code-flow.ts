@@ -40,9 +40,11 @@ export function useCodeFlow(formName: string, holder: Profile | undefined): Code
     challenge,
     block,
     startChallenge: (action) =>
-      runStep(async () =>
-        setChallenge({ ...action, ...(await api.createChallenge(action.request, holder)) }),
-      ),
+      runStep(async () => {
+        // A new challenge is a new idempotency key, so it would repeat an action that may have been applied.
+        if (holder && totpConfirmation.isUnresolved(action)) return totpConfirmation.confirm(holder, action);
+        setChallenge({ ...action, ...(await api.createChallenge(action.request, holder)) });
+      }),
     confirmWithTotp: (action) =>
       runStep(() => {
         if (!holder) throw new Error(`confirmWithTotp needs a holder: formName=${formName}`);
