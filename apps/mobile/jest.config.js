@@ -40,6 +40,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
   maxWorkers: 2,
+  // A worker keeps some memory from each file that it ran, and would otherwise reach the heap limit.
+  workerIdleMemoryLimit: '900MB',
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   testTimeout: 120_000,
   transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
