@@ -9,7 +9,7 @@ const TEXT_FAULTS = [
   ['horizontal overflow', '<div style="width: 900px">Settings</div>'],
   ['clipped: Settings', '<div style="width: 20px; overflow: hidden"><div>Settings</div></div>'],
   ['clipped: Privacy', '<div style="height: 8px; overflow: hidden"><div>Privacy</div></div>'],
-  ['clipped: Filter by name', 'Centres <input style="width: 30px" placeholder="Filter by name">'],
+  ['clipped: Filter by name', '<div>Centres</div><input style="width: 30px" placeholder="Filter by name">'],
   ['broken word: Settings in Settings', '<div style="width: 30px; overflow-wrap: anywhere">Settings</div>'],
   ['raw key: errors.new_code', '<div>errors.new_code</div>'],
 ] as const;

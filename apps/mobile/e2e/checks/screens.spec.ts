@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { LANGUAGE_CODES } from '../../src/shared/i18n/languages';
 import { SCREEN_STATES } from '../catalogue';
@@ -7,6 +6,7 @@ import { DevServer } from '../support/dev-server';
 import { openPhone, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { getTopLayer, waitForLayout } from '../support/rendering';
+import { findSeriousViolations } from './accessibility-violations';
 import { findSmallControls, findUnreachableControls } from './control-faults';
 import { applyFontScale, switchLanguage } from './display-settings';
 import { findTextFaults } from './text-faults';
@@ -41,23 +41,16 @@ for (const [name, state] of SCREEN_STATES) {
       expect(await findSmallControls(phone.page)).toEqual([]);
     });
 
-    test('has no serious accessibility violation in either theme', async () => {
-      for (const colorScheme of ['dark', 'light'] as const) {
-        await phone.page.emulateMedia({ colorScheme });
-        await waitForLayout(phone.page);
+    test('has no serious accessibility violation', async () => {
+      expect(await findSeriousViolations(phone.page)).toEqual([]);
+    });
 
-        const { violations } = await new AxeBuilder({ page: phone.page })
-          .options({ resultTypes: ['violations'] })
-          .setLegacyMode()
-          .analyze();
+    // The themes differ in colours only, so no other rule can give another result.
+    test('has enough contrast in the dark theme', async () => {
+      await phone.page.emulateMedia({ colorScheme: 'dark' });
+      await waitForLayout(phone.page);
 
-        const seriousViolations = violations
-          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-          .flatMap(({ id, nodes }) =>
-            nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
-          );
-        expect.soft(seriousViolations, `${colorScheme} theme`).toEqual([]);
-      }
+      expect(await findSeriousViolations(phone.page, ['color-contrast'])).toEqual([]);
     });
 
     if (!state.hasFixedLanguage) {
@@ -74,16 +67,27 @@ for (const [name, state] of SCREEN_STATES) {
       });
     }
 
-    // This one is last, because it leaves the text enlarged.
-    test('scenario 7: every control is reachable with 200% text and the keyboard open', async () => {
-      await switchLanguage(phone, initialLanguage);
-      const hasTextField = (await getTopLayer(phone.page).getByRole('textbox').count()) > 0;
-      const height = SMALL_SCREEN.height - (hasTextField ? KEYBOARD_HEIGHT : 0);
+    // These come last, because the text stays enlarged.
+    test.describe('with 200% text', () => {
+      test.beforeAll(async () => {
+        await switchLanguage(phone, initialLanguage);
+        await applyFontScale(phone.page, 2);
+      });
 
-      await phone.page.setViewportSize({ ...SMALL_SCREEN, height });
-      await applyFontScale(phone.page, 2);
+      test('clips no text', async () => {
+        // At this size, a long word is wider than the screen and has to break.
+        expect((await findTextFaults(phone)).filter((fault) => !fault.includes('broken word'))).toEqual([]);
+      });
 
-      expect(await findUnreachableControls(phone.page)).toEqual([]);
+      test('scenario 7: every control is reachable with the keyboard open', async () => {
+        const hasTextField = (await getTopLayer(phone.page).getByRole('textbox').count()) > 0;
+        const height = SMALL_SCREEN.height - (hasTextField ? KEYBOARD_HEIGHT : 0);
+
+        await phone.page.setViewportSize({ ...SMALL_SCREEN, height });
+        await waitForLayout(phone.page);
+
+        expect(await findUnreachableControls(phone.page)).toEqual([]);
+      });
     });
   });
 

@@ -22,6 +22,7 @@ export function getLaunchOptions(extraArguments: string[] = []): LaunchOptions {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      '--disable-gpu',
       '--no-proxy-server',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--use-fake-device-for-media-stream',
