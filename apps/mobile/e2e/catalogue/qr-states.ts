@@ -51,6 +51,7 @@ export const QR_STATES: ScreenStates = {
       act: (phone) => phone.getControl('radio', 'qr.presets.ageOver18').click(),
       expectedKey: 'qr.over18',
     },
+    'qr-child': { seed: { identityNumbers: [NUMBERS.child] }, expectedKey: 'qr.image' },
     'qr-expiring': { seed: buildExpiringHolder(12), expectedKey: 'qr.expiring' },
     'qr-expired': { seed: buildExpiringHolder(-1), expectedKey: 'qr.expired' },
   }),

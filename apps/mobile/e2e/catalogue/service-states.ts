@@ -153,6 +153,11 @@ export const SERVICE_STATES: ScreenStates = {
         act: (phone) => submitVerification(phone, NUMBERS.unassigned),
         expectedKey: 'services.verification.notFound',
       },
+      'result-contact-matches': {
+        path: '/service/verifyContact',
+        act: (phone) => submitContactVerification(phone, MEERA.email),
+        expectedKey: 'services.verification.contactMatches',
+      },
       'result-contact-differs': {
         path: '/service/verifyContact',
         act: (phone) => submitContactVerification(phone, 'someone@example.org'),

@@ -1,7 +1,7 @@
-import { goOffline } from '../support/network';
+import { goOffline, stubResponse } from '../support/network';
 import { FAMILY_NUMBERS, NUMBERS } from '../support/residents';
 import { HOLDER } from '../support/seed';
-import { defineStates, REVOKED_HOLDER, type ScreenStates } from './screen-state';
+import { defineStates, guardByPin, REVOKED_HOLDER, type ScreenStates } from './screen-state';
 
 const FAMILY = { identityNumbers: FAMILY_NUMBERS };
 
@@ -22,6 +22,11 @@ export const SHELL_STATES: ScreenStates = {
         seed: { ...HOLDER, pinRecord: null },
         expectedKey: 'shell.launchFailedTitle',
         hasFixedLanguage: true,
+      },
+      crash: {
+        ...guardByPin('/history'),
+        arrange: (phone) => stubResponse(phone, '/authentication-history', [null]),
+        expectedKey: 'shell.crashTitle',
       },
       'not-found': { path: '/no-such-page', expectedKey: 'shell.notFoundTitle' },
       'home-guest': { expectedKey: 'home.guestTitle' },

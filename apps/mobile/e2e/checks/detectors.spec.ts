@@ -47,3 +47,12 @@ test('a font scale of 2 doubles the text, and the app stacks its tiles for it', 
   await expect(phone.getText('services.titles.document')).toHaveCSS('font-size', '26px');
   expect((await tile.boundingBox())!.width).toBeGreaterThan(initialBox!.width);
 });
+
+test('the open screen follows a change to the dark colour scheme', async ({ phone, page }) => {
+  await phone.launch();
+  await expect(phone.getText('home.services')).toHaveCSS('color', 'rgb(20, 31, 51)');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(phone.getText('home.services')).toHaveCSS('color', 'rgb(245, 247, 251)');
+});

@@ -4,6 +4,21 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
+// Chromium otherwise renders two address bar pages for each context, which costs about 1 s of CPU time.
+// The flag replaces Playwright's own list, so the other entries repeat what this suite needs of it.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'DestroyProfileOnBrowserClose',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -22,6 +37,7 @@ export function getLaunchOptions(extraArguments: string[] = []): LaunchOptions {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-gpu',
       '--no-proxy-server',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',

@@ -34,7 +34,7 @@ export class DevServer {
 
   /** `requestStepInterval` is a Go duration. By default, a request keeps its first status. */
   constructor(requestStepInterval = '1h') {
-    this.process = spawn(SERVER_BINARY_PATH, {
+    this.process = spawn(SERVER_BINARY_PATH, [], {
       env: {
         PORT: '0',
         SIMULATOR_PORT: '0',
