@@ -104,6 +104,26 @@ describe('an SMS code', () => {
     await expectOneOrder();
   });
 
+  test('makes one order when the form is sent again after a lost response and Back', async () => {
+    server.loseNextResponse(ORDER_ROUTE);
+    await submitCode();
+    await advanceTime(40 * SECOND_MS);
+    await press(t('common.back'));
+
+    await requestCode();
+
+    await expectOneOrder();
+  });
+
+  test('stays on its step when Back is pressed while it is being submitted', async () => {
+    server.delayResponses(ORDER_ROUTE, 5 * SECOND_MS);
+    await submitCode();
+
+    await press(t('common.back'));
+
+    expect(getTexts()).toContain(t('otp.title'));
+  });
+
   test('makes one order when it is retried after the phone failed to store the request', async () => {
     phone.failingStorageArea = 'database';
     await submitCode();
@@ -164,6 +184,19 @@ describe("the holder's TOTP", () => {
     await pressTwice(t('otp.confirmWithTotp'));
 
     expect(server.getCalls('POST /otp')).toHaveLength(1);
+    await expectOneOrder();
+  });
+
+  test('makes one order when it follows an SMS code whose response was lost', async () => {
+    await press(t('common.continue'));
+    await press(t('otp.useSms'));
+    server.loseNextResponse(ORDER_ROUTE);
+    await submitCode();
+    await advanceTime(20 * SECOND_MS);
+    await press(t('common.back'));
+
+    await press(t('otp.confirmWithTotp'));
+
     await expectOneOrder();
   });
 

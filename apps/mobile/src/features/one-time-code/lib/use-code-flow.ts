@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { Schemas } from '../../../shared/api/api-types';
+import { getErrorCode, isTransientError } from '../../../shared/lib/app-error';
 import { useRuntime } from '../../../shared/runtime/runtime-context';
 import type { Profile } from '../../../shared/storage/records';
-import type { CodeAction } from './code-action';
+import type { Code, CodeAction } from './code-action';
 import { TotpConfirmation } from './totp-confirmation';
 import { useOtpBlock, type OtpBlock } from './use-otp-block';
 
@@ -26,6 +27,28 @@ export function useCodeFlow(formName: string, holder: Profile | undefined): Code
   const [challenge, setChallenge] = useState<ActiveChallenge>();
   const [totpConfirmation] = useState(() => new TotpConfirmation(runtime));
   const block = useOtpBlock(formName, holder?.id);
+  /** A typed code whose action may have been applied, because its attempt got no definite answer. */
+  const unresolvedAttempt = useRef<{ key: string; code: Code }>(undefined);
+
+  async function submitTypedCode({ key, submit }: CodeAction, code: Code): Promise<void> {
+    try {
+      await submit(code);
+      unresolvedAttempt.current = undefined;
+      setChallenge(undefined);
+    } catch (error) {
+      if (getErrorCode(error) !== 'offline')
+        unresolvedAttempt.current = isTransientError(error) ? { key, code } : undefined;
+      throw error;
+    }
+  }
+
+  /** A new challenge is a new idempotency key, so an unresolved attempt at `action` is repeated instead. */
+  function resumeOrStart(action: CodeAction, start: () => Promise<void>): Promise<void> {
+    if (unresolvedAttempt.current?.key === action.key)
+      return submitTypedCode(action, unresolvedAttempt.current.code);
+    if (holder && totpConfirmation.isUnresolved(action)) return totpConfirmation.confirm(holder, action);
+    return start();
+  }
 
   async function runStep(step: () => Promise<void>): Promise<void> {
     try {
@@ -40,21 +63,18 @@ export function useCodeFlow(formName: string, holder: Profile | undefined): Code
     challenge,
     block,
     startChallenge: (action) =>
-      runStep(async () => {
-        // A new challenge is a new idempotency key, so it would repeat an action that may have been applied.
-        if (holder && totpConfirmation.isUnresolved(action)) return totpConfirmation.confirm(holder, action);
-        setChallenge({ ...action, ...(await api.createChallenge(action.request, holder)) });
-      }),
+      runStep(() =>
+        resumeOrStart(action, async () =>
+          setChallenge({ ...action, ...(await api.createChallenge(action.request, holder)) }),
+        ),
+      ),
     confirmWithTotp: (action) =>
       runStep(() => {
         if (!holder) throw new Error(`confirmWithTotp needs a holder: formName=${formName}`);
-        return totpConfirmation.confirm(holder, action);
+        return resumeOrStart(action, () => totpConfirmation.confirm(holder, action));
       }),
-    submitCode: ({ challengeId, submit }, otp) =>
-      runStep(async () => {
-        await submit({ challengeId, otp });
-        setChallenge(undefined);
-      }),
+    submitCode: (activeChallenge, otp) =>
+      runStep(() => submitTypedCode(activeChallenge, { challengeId: activeChallenge.challengeId, otp })),
     resendCode: (activeChallenge) =>
       runStep(async () => {
         const { residentIdentifier, name, contact } = activeChallenge.request;

@@ -98,7 +98,7 @@ export function OtpScreen({ header, flow, challenge }: OtpScreenProps): ReactEle
         />
       }
     >
-      <BackGuard onPreviousStep={flow.cancelChallenge} />
+      <BackGuard onPreviousStep={() => !submission.isPending && flow.cancelChallenge()} />
       <View className="gap-1.5 pt-4">
         <IconBadge icon={isTotp ? Timer : MessageSquareText} />
         <Text role="heading" variant="heading" isCentered className="pt-2">

@@ -83,7 +83,7 @@ export function useServiceForm<Outcome>({
 
     const channel = definition.acceptsGuestTotp?.(values) ? values.channel : 'sms';
     const action: CodeAction = {
-      key: JSON.stringify(values),
+      key: JSON.stringify({ ...values, captchaAnswer: undefined, channel: undefined }),
       request: { purpose: definition.purpose, channel, captcha, ...getChallengeSubject(definition, values) },
       submit: async (code) => finishForm(await definition.submit(submission, code)),
     };
