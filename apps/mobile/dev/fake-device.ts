@@ -69,6 +69,7 @@ export function createFakeDevice(storage: FakeStorage): DeviceServices {
       share: async () => undefined,
     },
     deletePickedImage: async () => undefined,
+    saveAudio: async (content) => `data:audio/wav;base64,${base64.encode(content)}`,
     biometrics: { isAvailable: async () => false, authenticate: async () => false },
     raiseBrightness: async () => async () => undefined,
     setCaptureBlocked: async () => undefined,

@@ -1,6 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
 import { ScrollView, StyleSheet } from 'react-native';
-import { API_URL } from '../fake-api/fake-api';
 import {
   advanceTime,
   CAPTCHA_ANSWER,
@@ -128,16 +127,21 @@ test('scenario 15: the audio captcha lets a screen reader user finish a download
   await enterText(t('fields.anyIdentifier'), meera.identityNumber);
 
   await press(t('captcha.listen'));
-  const audio = await server.adapter({
-    method: 'get',
-    url: phone.playedAudioUrls[0].replace(API_URL, ''),
-    headers: {},
-  });
-  await enterText(t('captcha.label'), audio.data);
+  const spokenDigits = Buffer.from(phone.playedAudioUrls[0].split(',')[1], 'base64').toString();
+  await enterText(t('captcha.label'), spokenDigits);
   await press(t('otp.send'));
   await submitCode();
   await press(t('files.share'));
 
   expect(phone.announcements).toContain(t('files.readyTitle'));
   expect(phone.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]);
+});
+
+test('scenario 15: a failed audio download says what happened', async () => {
+  await launchApp('/service/document');
+  server.refuseNext('GET /captcha/', 'rate_limited');
+
+  await press(t('captcha.listen'));
+
+  expect(phone.announcements).toContain(t('errors.rate_limited'));
 });

@@ -25,8 +25,12 @@ export class ApiClient {
     return this.get('/captcha');
   }
 
-  getCaptchaAudioUrl(captchaId: string): string {
-    return this.http.getUri({ url: `/captcha/${captchaId}/audio` });
+  async getCaptchaAudio(captchaId: string): Promise<Uint8Array> {
+    const response = await this.send<ArrayBuffer>({
+      url: `/captcha/${captchaId}/audio`,
+      responseType: 'arraybuffer',
+    });
+    return new Uint8Array(response.data);
   }
 
   createChallenge(request: Schemas['ChallengeRequest'], holder?: Holder): Promise<Schemas['Challenge']> {

@@ -35,6 +35,8 @@ export interface DeviceServices {
   };
   /** Deletes the copy that the image picker leaves in the app's cache. */
   deletePickedImage: (uri: string) => Promise<void>;
+  /** Replaces the one cached WAV file, and resolves to a URI that the audio player can open. */
+  saveAudio: (content: Uint8Array) => Promise<string>;
   biometrics: {
     isAvailable: () => Promise<boolean>;
     authenticate: (promptMessage: string, cancelLabel: string) => Promise<boolean>;

@@ -20,7 +20,8 @@ export async function openNativeDatabase(): Promise<SqlDatabase> {
 }
 
 export async function deleteNativeDatabase(): Promise<void> {
-  await connection?.closeAsync();
+  // Deleting a missing file throws, and opening creates it, so a repeated call succeeds too.
+  await (connection ?? (await openDatabaseAsync(DATABASE_NAME))).closeAsync();
   connection = undefined;
   await deleteDatabaseAsync(DATABASE_NAME);
 }

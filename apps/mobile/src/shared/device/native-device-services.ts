@@ -13,7 +13,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import type { Cipher, DeviceServices } from './device-services';
 import { deleteNativeDatabase, openNativeDatabase } from './native-database';
-import { deletePickedImage, nativeFiles } from './native-files';
+import { deletePickedImage, nativeFiles, saveAudio } from './native-files';
 
 const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
@@ -54,6 +54,7 @@ export const nativeDeviceServices: DeviceServices = {
   crypto: { getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)), createCipher },
   files: nativeFiles,
   deletePickedImage,
+  saveAudio,
   biometrics: {
     isAvailable: async () =>
       (await LocalAuthentication.getEnrolledLevelAsync()) ===

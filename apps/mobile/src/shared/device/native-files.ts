@@ -22,3 +22,9 @@ export const nativeFiles: DeviceServices['files'] = {
 export async function deletePickedImage(uri: string): Promise<void> {
   if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
 }
+
+export async function saveAudio(content: Uint8Array): Promise<string> {
+  const file = new File(Paths.cache, 'captcha.wav');
+  file.write(content);
+  return file.uri;
+}

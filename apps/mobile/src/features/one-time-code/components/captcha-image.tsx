@@ -14,15 +14,24 @@ import type { CaptchaState } from '../lib/use-captcha';
 
 function ListenButton({ captchaId }: { captchaId: string }): ReactElement {
   const { t } = useTranslation();
-  const { api } = useRuntime();
-  // The source is set on demand, so that nobody else pays for the download.
+  const { api, device } = useRuntime();
   const player = useAudioPlayer(null);
   const playback = useToastAction(async () => {
+    // The player reports no load failure, and on iOS it streams only from a server with byte ranges.
+    const uri = await device.saveAudio(await api.getCaptchaAudio(captchaId));
     await setAudioModeAsync({ playsInSilentMode: true });
-    player.replace({ uri: api.getCaptchaAudioUrl(captchaId) });
+    player.replace({ uri });
     player.play();
   });
-  return <IconButton icon={Volume2} background="fill" label={t('captcha.listen')} onPress={playback.run} />;
+  return (
+    <IconButton
+      icon={Volume2}
+      background="fill"
+      label={t('captcha.listen')}
+      onPress={playback.run}
+      isLoading={playback.isPending}
+    />
+  );
 }
 
 function CaptchaPicture({ captcha, isLoading }: CaptchaState): ReactElement {
