@@ -89,6 +89,15 @@ describe('the request list', () => {
     expect(getTexts()).toContain(t('requests.emptyTitle'));
   });
 
+  test("offers no removal of a holder's request without the PIN", async () => {
+    const profile = await seedProfile();
+    await seedRequests(['reprint'], { profileId: profile.id });
+
+    await launchApp('/requests');
+
+    expect(queryControl(t('requests.remove'))).toBeNull();
+  });
+
   test('offers a retry when a refresh times out', async () => {
     await seedRequests(['reprint']);
     await launchApp('/requests');

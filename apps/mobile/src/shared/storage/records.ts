@@ -39,6 +39,8 @@ export type ServiceRequest = Schemas['StatusReport'] & {
   profileId?: string;
   /** The last four digits of the identifier that the request named. */
   identifierSuffix?: string;
+  /** Lets a later registration recognise the request without its identifier being stored. */
+  identifierHash?: string;
   shareFileId?: string;
   /** Whether the profile was refreshed after this address update completed. */
   isAppliedToProfile?: boolean;

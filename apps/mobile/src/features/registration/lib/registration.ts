@@ -5,6 +5,7 @@ import type { Runtime } from '../../../shared/runtime/runtime';
 import { upsertRecord, type Profile } from '../../../shared/storage/records';
 import type { Code } from '../../one-time-code/lib/code-action';
 import { MAX_PROFILE_COUNT } from '../../profiles/lib/profiles';
+import { assignRequestsToProfile } from '../../requests/lib/request-ownership';
 import type { FormDefinition, Submission } from '../../services/lib/form-definition';
 
 /** Registering a number that is already on the phone replaces its profile, so that one does not count. */
@@ -43,9 +44,10 @@ function buildProfile(
 }
 
 function saveProfile({ store }: Runtime, profile: Profile): Promise<void> {
-  return store.update(({ profiles, settings }) => ({
-    profiles: upsertRecord(profiles, profile),
-    settings: { ...settings, activeProfileId: profile.id },
+  return store.update((data) => ({
+    ...assignRequestsToProfile(data, profile),
+    profiles: upsertRecord(data.profiles, profile),
+    settings: { ...data.settings, activeProfileId: profile.id },
   }));
 }
 

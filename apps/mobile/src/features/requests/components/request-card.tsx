@@ -11,7 +11,7 @@ import { Hint, Notice } from '../../../shared/components/notice';
 import { Panel } from '../../../shared/components/panel';
 import { Text } from '../../../shared/components/text';
 import { formatRequestNumber } from '../../../shared/lib/format';
-import { useStoredData } from '../../../shared/runtime/runtime-context';
+import { usePinState, useStoredData } from '../../../shared/runtime/runtime-context';
 import type { ServiceRequest } from '../../../shared/storage/records';
 import { isProfileRefreshDue } from '../../profiles/lib/refresh-profile';
 import { useOpenProfile } from '../../profiles/lib/use-open-profile';
@@ -72,6 +72,8 @@ export function RequestCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { title, timeText } = useRequestLabels(request);
+  // Without the PIN, nobody can remove the only copy of a holder's request number.
+  const isRemovable = usePinState(({ isUnlocked }) => isUnlocked) || !request.profileId;
   const suffix = request.identifierSuffix ? ` · ••••\u00a0${request.identifierSuffix}` : '';
   return (
     <Panel className="my-2 gap-3.5 pb-2">
@@ -91,11 +93,13 @@ export function RequestCard({
       </View>
       <RequestTimeline request={request} />
       <NextStep request={request} />
-      <View className="-me-3 flex-row items-center">
+      <View className="-me-3 min-h-11 flex-row items-center">
         <Text variant="meta" color="muted" className="flex-1">
           {timeText}
         </Text>
-        <IconButton icon={Trash2} color="muted" label={t('requests.remove')} onPress={onRemove} />
+        {isRemovable ? (
+          <IconButton icon={Trash2} color="muted" label={t('requests.remove')} onPress={onRemove} />
+        ) : null}
       </View>
     </Panel>
   );

@@ -5,6 +5,7 @@ import type { Profile, ServiceRequest } from '../../../shared/storage/records';
 import { saveShareFile } from '../../files/lib/share-files';
 import type { Code } from '../../one-time-code/lib/code-action';
 import { findProfileByIdentifier } from '../../profiles/lib/profiles';
+import { hashIdentifier } from '../../requests/lib/request-ownership';
 import { addRequest } from '../../requests/lib/requests';
 import { getAddressLines, type FormDefinition, type Submission } from './form-definition';
 
@@ -25,10 +26,13 @@ function findMatchingProfile({ runtime, values }: Submission): Profile | undefin
   return findProfileByIdentifier(runtime.store.getData().profiles, values.residentIdentifier);
 }
 
-function getRequestOwner(submission: Submission): Pick<ServiceRequest, 'profileId' | 'identifierSuffix'> {
+function getRequestOwner(
+  submission: Submission,
+): Pick<ServiceRequest, 'profileId' | 'identifierSuffix' | 'identifierHash'> {
   return {
     profileId: findMatchingProfile(submission)?.id,
     identifierSuffix: submission.values.residentIdentifier.slice(-4),
+    identifierHash: hashIdentifier(submission.values.residentIdentifier),
   };
 }
 
