@@ -51,7 +51,13 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} color={color} size={20} />
       )}
-      <Text variant={isLink ? 'label' : 'action'} color={color} isCentered isTabular className="shrink">
+      <Text
+        variant={isLink ? 'label' : 'action'}
+        color={color}
+        isCentered
+        isTabular
+        className="min-w-0 shrink"
+      >
         {label}
       </Text>
     </Pressable>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { getFontFamily } from '../i18n/scripts';
 import { useLanguage } from '../i18n/use-language';
 import { useAnnouncement } from '../lib/use-announcement';
+import { useHasLargeText } from '../lib/use-has-large-text';
 import { useColors } from '../theme/theme-context';
 import { FormattedTextInput, type FormattedTextInputProps } from './formatted-text-input';
 import { Icon } from './icon';
@@ -37,16 +38,27 @@ export interface InputProps extends Omit<FormattedTextInputProps, 'onRejectionCh
   children?: ReactNode;
 }
 
-export function Input({ label, icon, hint, error, children, onBlur, ...props }: InputProps): ReactElement {
+export function Input({
+  label,
+  icon,
+  hint,
+  error,
+  children,
+  placeholder,
+  onBlur,
+  ...props
+}: InputProps): ReactElement {
   const colors = useColors();
   const { script } = useLanguage();
   const [isFocused, setIsFocused] = useState(false);
   const [rejection, setRejection] = useState<string>();
+  // A placeholder has one line, so large text would cut it off.
+  const hasLargeText = useHasLargeText();
   const message = rejection ?? error;
 
   return (
     <View className="gap-2">
-      {icon ? null : <Text variant="label">{label}</Text>}
+      {icon && !hasLargeText ? null : <Text variant="label">{label}</Text>}
       {children}
       <View
         className={`flex-row items-center rounded-field border ${icon ? 'ps-4' : ''} ${getFieldClass(Boolean(message), isFocused)}`}
@@ -54,7 +66,7 @@ export function Input({ label, icon, hint, error, children, onBlur, ...props }: 
         {icon ? <Icon icon={icon} color="muted" size={20} /> : null}
         <FormattedTextInput
           aria-label={label}
-          placeholder={icon ? label : undefined}
+          placeholder={hasLargeText ? undefined : (icon && label) || placeholder}
           onRejectionChange={setRejection}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {

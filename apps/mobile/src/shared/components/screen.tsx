@@ -1,15 +1,14 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '../lib/use-has-large-text';
 import { useIsOnline } from '../runtime/runtime-context';
 import { Notice } from './notice';
 
 export const SCREEN_PADDING = 20;
 export const TAB_BAR_HEIGHT = 72;
 const CONTENT_GAP = 18;
-// Above this text size, a fixed banner or footer and the keyboard would leave no room for the fields.
-const MAX_FIXED_BAR_FONT_SCALE = 1.3;
 
 /** The padding of scrolling content, clear of the home bar and, on a tab, of the floating tab bar. */
 export function useContentPadding(isTab: boolean): ViewStyle {
@@ -70,7 +69,8 @@ export function Screen({
   const { bottom } = useSafeAreaInsets();
   const padding = useContentPadding(isTab);
   const [footerHeight, setFooterHeight] = useState(0);
-  const hasLargeText = useWindowDimensions().fontScale > MAX_FIXED_BAR_FONT_SCALE;
+  // With large text, a fixed banner or footer and the keyboard would leave no room for the fields.
+  const hasLargeText = useHasLargeText();
   const isFooterFixed = !hasLargeText && Boolean(footer);
 
   return (

@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { useContext, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tone } from '../theme/colors';
 import { ThemeRoot } from '../theme/theme-context';
@@ -25,7 +24,6 @@ export interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, body, icon, tone, onClose, children }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const animationType = useReducedMotion() ? 'none' : 'fade';
   if (useContext(IsContentHiddenContext)) return null;
 
   return (
@@ -33,7 +31,8 @@ export function Sheet({ title, body, icon, tone, onClose, children }: SheetProps
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={animationType}
+      // iOS drops a modal that opens while another is still animating out.
+      animationType="none"
       aria-label={title}
       onRequestClose={onClose}
     >

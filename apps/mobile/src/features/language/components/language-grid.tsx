@@ -1,19 +1,20 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon } from '../../../shared/components/icon';
 import { Text } from '../../../shared/components/text';
 import { activateLanguage } from '../../../shared/i18n/i18n';
 import { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from '../../../shared/i18n/languages';
 import { playHaptic } from '../../../shared/lib/haptics';
+import { useHasLargeText } from '../../../shared/lib/use-has-large-text';
 import { useRuntime } from '../../../shared/runtime/runtime-context';
 import { useToastAction } from '../../../shared/runtime/use-toast';
 
 export function LanguageGrid({ onSelected }: { onSelected?: () => void }): ReactElement {
   const { t, i18n } = useTranslation();
   const { store } = useRuntime();
-  const hasLargeText = useWindowDimensions().fontScale > 1.2;
+  const hasLargeText = useHasLargeText();
   const selection = useToastAction(async (language: LanguageCode) => {
     playHaptic('selection');
     await activateLanguage(i18n, language);

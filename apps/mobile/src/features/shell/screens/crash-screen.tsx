@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '../../../shared/components/button';
 import { ScreenMessage } from '../../../shared/components/screen-message';
 import { ThemeRoot } from '../../../shared/theme/theme-context';
@@ -11,7 +11,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ThemeRoot>
-      <View className="flex-1 bg-background p-5">
+      <ScrollView className="bg-background" contentContainerStyle={{ flexGrow: 1, padding: 20 }}>
         <ScreenMessage
           icon={CircleAlert}
           tone="danger"
@@ -20,7 +20,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
         >
           <Button label={t('common.retry')} onPress={retry} />
         </ScreenMessage>
-      </View>
+      </ScrollView>
     </ThemeRoot>
   );
 }
