@@ -28,10 +28,13 @@ function parseErrorBody(data: unknown): Partial<Schemas['Error']> | null | undef
   }
 }
 
-function convertError(error: AxiosError): AppError {
+function convertError(error: AxiosError, elapsedMs: number): AppError {
   const { response } = error;
-  if (error.code === AxiosError.ETIMEDOUT) return new AppError('timeout', error.message);
-  if (!response?.status) return new AppError('unreachable', error.message);
+  if (!response?.status) {
+    // Android reports an elapsed timeout as a plain network error.
+    const isTimeout = error.code === AxiosError.ETIMEDOUT || elapsedMs >= REQUEST_TIMEOUT_MS;
+    return new AppError(isTimeout ? 'timeout' : 'unreachable', error.message);
+  }
 
   const body = parseErrorBody(response.data);
   if (!body?.code)
@@ -56,9 +59,13 @@ export function createHttpClient({
 
   const requestTimes = new WeakMap<object, number>();
 
+  function getRequestTimeMs(config: object | undefined): number {
+    return (config && requestTimes.get(config)) ?? Date.now();
+  }
+
   async function reportServerTime({ config, headers }: AxiosResponse): Promise<void> {
     const serverTimeMs = Date.parse(String(headers.date));
-    if (!Number.isNaN(serverTimeMs)) await onServerTime(serverTimeMs, requestTimes.get(config) ?? Date.now());
+    if (!Number.isNaN(serverTimeMs)) await onServerTime(serverTimeMs, getRequestTimeMs(config));
   }
 
   client.interceptors.request.use((config) => {
@@ -75,7 +82,7 @@ export function createHttpClient({
     async (error: unknown) => {
       if (!isAxiosError(error)) throw error;
       if (error.response) await reportServerTime(error.response);
-      throw convertError(error);
+      throw convertError(error, Date.now() - getRequestTimeMs(error.config));
     },
   );
   return client;

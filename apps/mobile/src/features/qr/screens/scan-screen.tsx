@@ -57,7 +57,12 @@ export function ScanScreen(): ReactElement {
           title={t('scan.deniedTitle')}
           body={t('scan.deniedBody')}
         >
-          <Button label={t('common.openSettings')} onPress={permission.openSettings} />
+          {permission.canAskAgain ? <Button label={t('scan.allow')} onPress={permission.request} /> : null}
+          <Button
+            variant={permission.canAskAgain ? 'soft' : 'primary'}
+            label={t('common.openSettings')}
+            onPress={permission.openSettings}
+          />
           {pickImageButton}
         </ScreenMessage>
       ) : null}

@@ -8,7 +8,7 @@ import { useRuntime } from '../../../shared/runtime/runtime-context';
 import { useToast } from '../../../shared/runtime/use-toast';
 import type { Profile } from '../../../shared/storage/records';
 import { PinCreation } from '../../app-lock/components/pin-creation';
-import { useProfile } from '../../profiles/lib/profiles';
+import { useProfile, useProfiles } from '../../profiles/lib/profiles';
 import { FlowHeader, ServiceFlow } from '../../services/components/service-flow';
 import { REGISTRATION_DEFINITION, saveFirstProfile } from '../lib/registration';
 
@@ -18,6 +18,7 @@ export function RegisterScreen(): ReactElement {
   const { showSuccess } = useToast();
   const replacedProfile = useProfile(useLocalSearchParams<{ profileId?: string }>().profileId);
   const [unsavedProfile, setUnsavedProfile] = useState<Profile>();
+  const hasProfiles = useProfiles().length > 0;
   const title = t('profiles.add');
 
   function finishRegistration(): void {
@@ -37,6 +38,8 @@ export function RegisterScreen(): ReactElement {
   }
   return (
     <ServiceFlow
+      // "Forgot PIN" removes the guard together with the profiles, and must clear a typed number too.
+      key={String(hasProfiles)}
       definition={REGISTRATION_DEFINITION}
       initialIdentifier={replacedProfile?.identityNumber}
       onOutcome={({ profile, needsPin }) => (needsPin ? setUnsavedProfile(profile) : finishRegistration())}

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod/v3';
@@ -22,6 +22,7 @@ type ShareValues = z.infer<typeof SHARE_SCHEMA>;
 
 export function useShareForm(profile: Profile): { form: UseFormReturn<ShareValues>; submission: Action<[]> } {
   const runtime = useRuntime();
+  const navigation = useNavigation();
   const requestedPreset = useLocalSearchParams<{ preset?: string }>().preset;
   const [defaultValues] = useState<ShareValues>(() => ({
     kind: 'qr',
@@ -37,6 +38,12 @@ export function useShareForm(profile: Profile): { form: UseFormReturn<ShareValue
       profile,
     );
     const shareFile = await saveShareFile(runtime, { kind, profileId: profile.id, content, shareCode });
+    // The response can arrive after the holder has left; the file then stays in the list of recent files.
+    const isHolderPresent =
+      navigation.isFocused() &&
+      runtime.session.getState().isInForeground &&
+      runtime.pinStore.state.getState().isUnlocked;
+    if (!isHolderPresent) return;
     playHaptic('success');
     // The file's screen shows the share code, which the recipient needs, when the share sheet closes.
     router.push(`/file/${shareFile.id}`);

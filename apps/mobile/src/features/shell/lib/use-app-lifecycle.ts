@@ -41,7 +41,7 @@ export function useAppLifecycle(): void {
           if (hasAutoLockElapsed?.()) runtime.pinStore.lock();
           hasAutoLockElapsed = undefined;
           synchronizeWithDevice(runtime);
-        } else {
+        } else if (appState === 'background') {
           hasAutoLockElapsed ??= startAutoLockTimer();
         }
         runtime.session.setState({ isInForeground: appState === 'active' });
