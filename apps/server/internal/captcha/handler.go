@@ -39,7 +39,7 @@ func (h *Handler) CreateCaptcha(ctx context.Context, _ api.CreateCaptchaRequestO
 		return nil, err
 	}
 	id, answer := h.store.create()
-	imageURI, err := renderImageURI(id, answer)
+	imageURI, err := renderImageURI(answer)
 	if err != nil {
 		return nil, err
 	}

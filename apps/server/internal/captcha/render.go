@@ -4,20 +4,14 @@ import (
 	"bytes"
 	"encoding/base64"
 	"fmt"
-	"image/color"
 	"image/png"
 	"sync"
 
 	"github.com/dchest/captcha"
 )
 
-const (
-	// The smallest 3:1 size at which the library draws digits with 2-pixel dots.
-	imageWidth  = 216
-	imageHeight = 72
-	// The library has no recording in an Indian language.
-	audioLanguage = "en"
-)
+// The library has no recording in an Indian language.
+const audioLanguage = "en"
 
 // encoderBufferPool reuses the PNG compressor, whose allocation costs more than the encoding.
 type encoderBufferPool struct {
@@ -35,13 +29,9 @@ func (p *encoderBufferPool) Put(buffer *png.EncoderBuffer) {
 
 var pngEncoder = png.Encoder{CompressionLevel: png.BestSpeed, BufferPool: &encoderBufferPool{}}
 
-func renderImageURI(id, answer string) (string, error) {
-	image := captcha.NewImage(id, parseDigits(answer), imageWidth, imageHeight).Paletted
-	// The library's background is transparent, which hides the dark digits in a dark theme.
-	image.Palette[0] = color.White
-
+func renderImageURI(answer string) (string, error) {
 	var encoded bytes.Buffer
-	if err := pngEncoder.Encode(&encoded, image); err != nil {
+	if err := pngEncoder.Encode(&encoded, drawImage(parseDigits(answer))); err != nil {
 		return "", fmt.Errorf("encode captcha image: %w", err)
 	}
 	return "data:image/png;base64," + base64.StdEncoding.EncodeToString(encoded.Bytes()), nil

@@ -2,18 +2,12 @@ package protectedfile
 
 import (
 	"bytes"
-	_ "embed"
 	"strings"
 	"unicode"
 
 	"codeberg.org/go-pdf/fpdf"
-)
 
-var (
-	//go:embed assets/inter-regular.ttf
-	interRegular []byte
-	//go:embed assets/inter-bold.ttf
-	interBold []byte
+	"mohar/server/internal/typeface"
 )
 
 const (
@@ -83,8 +77,8 @@ type canvas struct{ *fpdf.Fpdf }
 func newCanvas(photoJPEG, qrPNG []byte) canvas {
 	pdf := fpdf.New(fpdf.OrientationPortrait, fpdf.UnitMillimeter, fpdf.PageSizeA4, "")
 	// fpdf writes into the font data while it subsets, so each document needs a copy.
-	pdf.AddUTF8FontFromBytes(fontFamily, "", bytes.Clone(interRegular))
-	pdf.AddUTF8FontFromBytes(fontFamily, "B", bytes.Clone(interBold))
+	pdf.AddUTF8FontFromBytes(fontFamily, "", bytes.Clone(typeface.InterRegular))
+	pdf.AddUTF8FontFromBytes(fontFamily, "B", bytes.Clone(typeface.InterBold))
 	pdf.RegisterImageOptionsReader(photoImageName, fpdf.ImageOptions{ImageType: "JPEG"}, bytes.NewReader(photoJPEG))
 	pdf.RegisterImageOptionsReader(qrImageName, fpdf.ImageOptions{ImageType: "PNG"}, bytes.NewReader(qrPNG))
 	pdf.SetCellMargin(0)
