@@ -33,7 +33,6 @@ function buildRequest(
   return {
     id: requestNumber,
     requestNumber,
-    profileId: getProfileId(0),
     identifierSuffix: '4821',
     submittedAt: getStepTime(0),
     lastCheckedAt: getTimestamp(-5 * MINUTE_MS),
@@ -48,7 +47,11 @@ function buildRequest(
 export const REQUESTS = {
   submitted: buildRequest('K4TQ7ZMD2XWB6HNA', 1, { type: 'reprint', status: 'submitted' }),
   inProcess: buildRequest('R5PJ3CVE7LYS2GUF', 2, { type: 'addressLetter', status: 'inProcess' }),
-  completed: buildRequest('W2DN6AHK4QZT5MXC', 4, { type: 'addressUpdate', status: 'completed' }),
+  completed: buildRequest('W2DN6AHK4QZT5MXC', 4, {
+    type: 'addressUpdate',
+    status: 'completed',
+    profileId: getProfileId(0),
+  }),
   rejected: buildRequest('B7FY2SGL5RVE3JPU', 9, {
     type: 'addressUpdate',
     status: 'rejected',
