@@ -11,7 +11,7 @@ func countSolidPixels(drawn *image.Paletted, area image.Rectangle) int {
 	pixelCount := 0
 	for y := area.Min.Y; y < area.Max.Y; y++ {
 		for x := area.Min.X; x < area.Max.X; x++ {
-			if int(drawn.ColorIndexAt(x, y)) == len(palette)-1 {
+			if int(drawn.ColorIndexAt(x, y)) == len(shades)-1 {
 				pixelCount++
 			}
 		}
