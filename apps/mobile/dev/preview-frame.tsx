@@ -13,10 +13,10 @@ Dimensions.addEventListener('change', (dimensions) => {
   dimensions.window.fontScale = Number(localStorage.getItem('font-scale') ?? 1);
 });
 
-// On native, `textAlign: 'left'` means the start side, and an input has no focus ring.
+// On native, `textAlign: 'left'` means the start side, and an input or a backdrop has no focus ring.
 const NATIVE_PARITY_CSS = `
   [dir='rtl'] .text-left { text-align: right; }
-  input { outline: none; }
+  input, [aria-hidden] { outline: none; }
 `;
 
 /** Gives the browser the direction and language that a phone takes from the root style. */

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { activateLanguage, createI18n } from '../../../shared/i18n/i18n';
@@ -10,8 +10,9 @@ import { eraseDevice } from '../../../shared/storage/open-database';
 import { ColorSchemeContext } from '../../../shared/theme/theme-context';
 import { LaunchFailureScreen } from '../screens/launch-failure-screen';
 
+/** Overrides the system's colour scheme with the stored preference. */
 function ColorSchemeProvider({ children }: PropsWithChildren): ReactElement {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useContext(ColorSchemeContext);
   const preference = useStoredData((data) => data.settings.theme);
   return (
     <ColorSchemeContext value={preference === 'system' ? systemScheme : preference}>
@@ -25,6 +26,7 @@ export function AppProviders({
   dependencies,
   children,
 }: PropsWithChildren<{ dependencies: AppDependencies }>): ReactElement | null {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [i18n] = useState(createI18n);
   const [launchResult, setLaunchResult] = useState<Runtime | 'failed'>();
 
@@ -47,15 +49,17 @@ export function AppProviders({
   if (!launchResult) return null;
   return (
     <I18nextProvider i18n={i18n}>
-      {launchResult === 'failed' ? (
-        <LaunchFailureScreen onRetry={() => setLaunchResult(undefined)} onErase={eraseAndRelaunch} />
-      ) : (
-        <RuntimeContext value={launchResult}>
-          <QueryClientProvider client={launchResult.queryClient}>
-            <ColorSchemeProvider>{children}</ColorSchemeProvider>
-          </QueryClientProvider>
-        </RuntimeContext>
-      )}
+      <ColorSchemeContext value={systemScheme}>
+        {launchResult === 'failed' ? (
+          <LaunchFailureScreen onRetry={() => setLaunchResult(undefined)} onErase={eraseAndRelaunch} />
+        ) : (
+          <RuntimeContext value={launchResult}>
+            <QueryClientProvider client={launchResult.queryClient}>
+              <ColorSchemeProvider>{children}</ColorSchemeProvider>
+            </QueryClientProvider>
+          </RuntimeContext>
+        )}
+      </ColorSchemeContext>
     </I18nextProvider>
   );
 }
