@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { goBack } from '../lib/navigation';
+import { useIsNarrow } from '../lib/use-is-narrow';
 import type { ColorName } from '../theme/colors';
 import { IconButton } from './button';
 import { Text } from './text';
@@ -16,6 +17,7 @@ interface HeaderProps {
 
 export function Header({ title, action, color, onBack = goBack }: HeaderProps): ReactElement {
   const { t } = useTranslation();
+  const titleVariant = useIsNarrow() ? 'action' : 'heading';
   return (
     <View className="min-h-12 flex-row items-center gap-1 px-3">
       <IconButton icon={ChevronLeft} label={t('common.back')} color={color} onPress={onBack} isDirectional />
@@ -23,7 +25,7 @@ export function Header({ title, action, color, onBack = goBack }: HeaderProps): 
         {title ? (
           <Text
             role="heading"
-            variant="heading"
+            variant={titleVariant}
             weight="semibold"
             color={color}
             isCentered

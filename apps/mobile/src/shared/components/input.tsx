@@ -49,7 +49,7 @@ export function Input({
   ...props
 }: InputProps): ReactElement {
   const colors = useColors();
-  const { script } = useLanguage();
+  const { script, direction } = useLanguage();
   const [isFocused, setIsFocused] = useState(false);
   const [rejection, setRejection] = useState<string>();
   // A placeholder has one line, so large text would cut it off.
@@ -80,8 +80,8 @@ export function Input({
             fontSize: props.value ? 17 : 15,
             // The placeholder is translated; the value is English and runs left to right.
             fontFamily: props.value ? getFontFamily('latin', 'medium') : getFontFamily(script, 'regular'),
-            writingDirection: props.value ? 'ltr' : undefined,
-            direction: props.value ? 'ltr' : undefined,
+            writingDirection: props.value ? 'ltr' : direction,
+            direction: props.value ? 'ltr' : direction,
           }}
           {...props}
         />

@@ -9,6 +9,7 @@ import { BRAND_COLORS, type ColorName } from '../theme/colors';
 import { Icon, IconTile } from './icon';
 import { Text } from './text';
 
+const MAX_TITLE_LENGTH_BESIDE_CHIP = 40;
 const ROW_CLASS = 'min-h-[70px] flex-row items-center gap-3.5 border-b border-border py-3';
 
 interface RowContentProps {
@@ -34,7 +35,7 @@ function RowContent({
   leading,
   chip,
 }: RowContentProps): ReactElement {
-  const isNarrow = useIsNarrow();
+  const isChipBelow = useIsNarrow() || title.length > MAX_TITLE_LENGTH_BESIDE_CHIP;
   return (
     <>
       {icon ? <IconTile icon={icon} color={color} /> : leading}
@@ -47,9 +48,9 @@ function RowContent({
             {meta}
           </Text>
         ) : null}
-        {chip && isNarrow ? <View className="items-start pt-1">{chip}</View> : null}
+        {chip && isChipBelow ? <View className="items-start pt-1">{chip}</View> : null}
       </View>
-      {chip && !isNarrow ? <View className="max-w-[42%]">{chip}</View> : null}
+      {chip && !isChipBelow ? <View className="max-w-[42%]">{chip}</View> : null}
     </>
   );
 }
@@ -83,7 +84,16 @@ interface SwitchRowProps extends RowContentProps {
 }
 
 /** The whole row is the switch, which makes a larger target than the platform control. */
-export function SwitchRow({ isOn, isLoading = false, onChange, ...content }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  isOn,
+  isLoading = false,
+  onChange,
+  icon,
+  ...content
+}: SwitchRowProps): ReactElement {
+  // A narrow row has no room for an icon, its text and the switch.
+  const isNarrow = useIsNarrow();
+
   function toggleSwitch(): void {
     playHaptic('selection');
     onChange(!isOn);
@@ -96,7 +106,7 @@ export function SwitchRow({ isOn, isLoading = false, onChange, ...content }: Swi
       onPress={toggleSwitch}
       className={`${ROW_CLASS} active:opacity-60`}
     >
-      <RowContent {...content} />
+      <RowContent icon={isNarrow ? undefined : icon} {...content} />
       <View
         className={`h-8 w-[52px] justify-center rounded-full px-[3px] ${isOn ? 'items-end bg-switch-on' : 'items-start bg-switch-off'}`}
       >

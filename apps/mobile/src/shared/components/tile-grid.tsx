@@ -14,11 +14,11 @@ export interface Tile {
 
 const VARIANTS = {
   service: {
-    widthClass: 'w-1/3',
+    widthClass: 'w-1/3 px-1.5',
     iconClass: 'rounded-[18px] border border-border bg-surface',
     color: 'foreground',
   },
-  action: { widthClass: 'w-1/4', iconClass: 'rounded-full bg-primary-soft', color: 'primary' },
+  action: { widthClass: 'w-1/4 px-0.5', iconClass: 'rounded-full bg-primary-soft', color: 'primary' },
 } as const;
 
 export function TileGrid({
@@ -40,7 +40,7 @@ export function TileGrid({
             playHaptic('selection');
             onPress();
           }}
-          className={`items-center gap-2 px-0.5 active:opacity-60 ${isNarrow ? 'w-1/2' : widthClass}`}
+          className={`items-center gap-2 active:opacity-60 ${isNarrow ? 'w-1/2 px-1.5' : widthClass}`}
         >
           <View className={`h-[52px] w-[52px] items-center justify-center ${iconClass}`}>
             <Icon icon={icon} color={color} size={23} />

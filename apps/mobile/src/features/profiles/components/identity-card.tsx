@@ -11,8 +11,7 @@ import { useTimeSelector } from '../../../shared/lib/use-clock';
 import type { Profile } from '../../../shared/storage/records';
 import { BRAND_COLORS, BRAND_GRADIENT, CARD_GRADIENTS } from '../../../shared/theme/colors';
 import { getPhotoUri } from '../lib/profiles';
-
-const LONG_NAME_LENGTH = 28;
+import { ResidentName } from './resident-name';
 
 /** A ticking clock shows that the card is not a screenshot. */
 function LiveClock(): ReactElement {
@@ -64,14 +63,7 @@ export function IdentityCard({
         <View className="flex-row items-center gap-4">
           <Photo uri={getPhotoUri(profile)} width={72} label={t('profiles.photo')} />
           <View className="flex-1 gap-1">
-            <Text
-              variant={profile.name.length > LONG_NAME_LENGTH ? 'body' : 'heading'}
-              weight="bold"
-              color="white"
-              script="latin"
-            >
-              {profile.name}
-            </Text>
+            <ResidentName name={profile.name} color="white" />
             {details ? (
               <Text variant="label" weight="regular" color="white">
                 {details}

@@ -7,6 +7,7 @@ import { Panel } from '../../../shared/components/panel';
 import { Photo } from '../../../shared/components/photo';
 import { Text } from '../../../shared/components/text';
 import { formatMaskedNumber } from '../../../shared/lib/format';
+import { ResidentName } from '../../profiles/components/resident-name';
 import { useIdentityDetails } from '../../profiles/lib/use-identity-details';
 import type { IdentityFields } from '../lib/verify-identity-qr';
 
@@ -31,11 +32,7 @@ export function VerifiedIdentity({ identityFields }: { identityFields: IdentityF
       <View className="flex-row items-center gap-4 pb-2">
         {photo ? <Photo uri={photo} width={92} label={t('profiles.photo')} /> : null}
         <View className="flex-1 items-start gap-1.5">
-          {name ? (
-            <Text variant="heading" script="latin" className="max-w-full">
-              {name}
-            </Text>
-          ) : null}
+          {name ? <ResidentName name={name} /> : null}
           {maskedNumber ? (
             <Text color="muted" script="latin" className="max-w-full">
               {formatMaskedNumber(maskedNumber)}
