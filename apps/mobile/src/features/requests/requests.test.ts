@@ -98,6 +98,17 @@ describe('the request list', () => {
     expect(queryControl(t('requests.remove'))).toBeNull();
   });
 
+  test('checks the expanded request on a refresh, even when it is complete', async () => {
+    await seedRequests(['reprint'], { status: 'completed' });
+    await launchApp('/requests');
+    const refreshTimeMs = Date.now();
+
+    await pullToRefresh();
+
+    const [{ lastCheckedAt }] = (await readStoredData()).requests;
+    expect(Date.parse(lastCheckedAt)).toBeGreaterThanOrEqual(refreshTimeMs);
+  });
+
   test('offers a retry when a refresh times out', async () => {
     await seedRequests(['reprint']);
     await launchApp('/requests');

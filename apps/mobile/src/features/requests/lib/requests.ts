@@ -50,11 +50,17 @@ export function applyStatusReports(
   }));
 }
 
-/** Checks every open request, least recently checked first. It stops at a failure and keeps what it got. */
-export async function refreshRequests(runtime: Pick<Runtime, 'api' | 'store'>): Promise<void> {
-  const openRequests = runtime.store
+/**
+ * Checks every open request and the one on display, least recently checked first. It stops at a failure and
+ * keeps what it got.
+ */
+export async function refreshRequests(
+  runtime: Pick<Runtime, 'api' | 'store'>,
+  displayedRequestId?: string,
+): Promise<void> {
+  const dueRequests = runtime.store
     .getData()
-    .requests.filter(isRequestOpen)
+    .requests.filter((request) => isRequestOpen(request) || request.id === displayedRequestId)
     .sort(
       (left, right) =>
         Date.parse(left.lastCheckedAt ?? left.submittedAt) -
@@ -63,7 +69,7 @@ export async function refreshRequests(runtime: Pick<Runtime, 'api' | 'store'>): 
   const reports: Schemas['StatusReport'][] = [];
   let failure: unknown;
 
-  await pLimit(MAX_CONCURRENT_CHECKS).map(openRequests, async ({ requestNumber }) => {
+  await pLimit(MAX_CONCURRENT_CHECKS).map(dueRequests, async ({ requestNumber }) => {
     if (failure) return;
     try {
       reports.push(await runtime.api.getRequestStatus(requestNumber));

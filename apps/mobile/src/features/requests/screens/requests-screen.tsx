@@ -32,7 +32,7 @@ export function RequestsScreen(): ReactElement {
   const expandedRequest = requests.find(({ requestNumber }) => requestNumber === selected) ?? requests[0];
   const [requestIdToRemove, setRequestIdToRemove] = useState<string>();
 
-  const refresh = useRetryableAction(() => refreshRequests(runtime));
+  const refresh = useRetryableAction(() => refreshRequests(runtime, expandedRequest?.id));
   const removal = useToastAction((requestId: string) => {
     setRequestIdToRemove(undefined);
     return removeRequest(runtime, requestId);
