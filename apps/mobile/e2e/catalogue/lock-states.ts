@@ -27,6 +27,15 @@ export const LOCK_STATES: ScreenStates = {
       act: (phone) => phone.press('locks.disable'),
       expectedKey: 'locks.confirmTitles.disableBiometricLock',
     },
+    'locks-unlock-number-sheet': {
+      seed: LOCKED_HOLDER,
+      act: (phone) => phone.getRow('switch', 'locks.numberLock').click(),
+      expectedKey: 'locks.confirmTitles.unlockNumber',
+    },
+    'locks-enable-biometric-sheet': {
+      act: (phone) => phone.getRow('switch', 'locks.biometricLock').click(),
+      expectedKey: 'locks.confirmTitles.enableBiometricLock',
+    },
     'locks-sheet-error': {
       seed: LOCKED_HOLDER,
       arrange: (phone) => failRequests(phone, '/biometric-lock'),
