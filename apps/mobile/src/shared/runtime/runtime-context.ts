@@ -28,6 +28,11 @@ export function useIsOnline(): boolean {
   return useSession((session) => session.isOnline);
 }
 
+/** Background downloads and the status socket run only while this is true. */
+export function useCanSynchronize(): boolean {
+  return useSession(({ isOnline, isInForeground }) => isOnline && isInForeground);
+}
+
 /** Server time minus phone time. */
 export function useClockOffsetMs(): number {
   return useStoredData((data) => data.settings.clockOffsetMs);

@@ -10,10 +10,10 @@ import { Text } from '../../../shared/components/text';
 import { TileGrid, type Tile } from '../../../shared/components/tile-grid';
 import { AppError } from '../../../shared/lib/app-error';
 import { SERVICE_ICONS, type ServiceId } from '../../../shared/lib/service-icons';
+import { getGuestRoute, getHolderRoute } from '../../../shared/lib/service-routes';
 import { useIsOnline } from '../../../shared/runtime/runtime-context';
 import { useToast } from '../../../shared/runtime/use-toast';
 import { useOpenProfile } from '../../profiles/lib/use-open-profile';
-import { getGuestRoute, getHolderRoute } from '../../services/lib/service-routes';
 import { AudienceSheet } from './audience-sheet';
 import { QrChoiceSheet } from './qr-choice-sheet';
 

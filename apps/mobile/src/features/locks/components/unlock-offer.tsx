@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/button';
 import { getErrorCode } from '../../../shared/lib/app-error';
+import { getGuestRoute } from '../../../shared/lib/service-routes';
 
 interface UnlockOfferProps {
   error: unknown;
@@ -17,7 +18,7 @@ export function UnlockOffer({ error, isHolder, onOpen }: UnlockOfferProps): Reac
 
   function openUnlock(): void {
     onOpen();
-    router.push(isHolder ? '/locks?action=unlockNumber' : '/service/unlockNumber');
+    router.push(isHolder ? '/locks?action=unlockNumber' : getGuestRoute('unlockNumber'));
   }
 
   return <Button variant="link" label={t('services.titles.unlockNumber')} onPress={openUnlock} />;

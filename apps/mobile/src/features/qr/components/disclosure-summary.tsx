@@ -9,7 +9,7 @@ import { Row } from '../../../shared/components/row';
 import { Text } from '../../../shared/components/text';
 import type { Profile } from '../../../shared/storage/records';
 import { getPhotoUri } from '../../profiles/lib/profiles';
-import type { Preset } from './preset-selector';
+import type { Preset } from '../lib/disclosure-presets';
 
 export function DisclosureSummary({ profile, preset }: { profile: Profile; preset: Preset }): ReactElement {
   const { t } = useTranslation();

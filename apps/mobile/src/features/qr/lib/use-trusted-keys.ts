@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Schemas } from '../../../shared/api/api-types';
 import type { Runtime } from '../../../shared/runtime/runtime';
-import { useRuntime, useSession, useStoredData } from '../../../shared/runtime/runtime-context';
+import { useCanSynchronize, useRuntime, useStoredData } from '../../../shared/runtime/runtime-context';
 
 async function downloadTrustedKeys({ api, store }: Runtime): Promise<Schemas['Jwk'][]> {
   const { keys } = await api.getTrustedKeys();
@@ -14,7 +14,7 @@ async function downloadTrustedKeys({ api, store }: Runtime): Promise<Schemas['Jw
 /** Downloads the keys in the background on mount, resume and reconnect, once they are older than `maxAgeMs`. */
 export function useTrustedKeyDownload(maxAgeMs: number): void {
   const runtime = useRuntime();
-  const enabled = useSession(({ isOnline, isInForeground }) => isOnline && isInForeground);
+  const enabled = useCanSynchronize();
   useQuery({
     queryKey: ['trustedKeys'],
     queryFn: () => downloadTrustedKeys(runtime),

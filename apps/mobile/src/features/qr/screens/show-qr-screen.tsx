@@ -15,8 +15,9 @@ import { useIsBefore } from '../../../shared/lib/use-clock';
 import type { ProfileProps } from '../../profiles/components/with-active-profile';
 import { useProfileRefresh } from '../../profiles/lib/use-profile-refresh';
 import { DisclosureSummary } from '../components/disclosure-summary';
-import { DEFAULT_PRESET, PresetSelector } from '../components/preset-selector';
+import { PresetSelector } from '../components/preset-selector';
 import { getQrExpiry } from '../lib/claim169-expiry';
+import { DEFAULT_PRESET } from '../lib/disclosure-presets';
 import { useRaisedBrightness } from '../lib/use-raised-brightness';
 
 const EXPIRY_WARNING_MS = 30 * 24 * 60 * 60_000;

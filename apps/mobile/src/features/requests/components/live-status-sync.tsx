@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useRuntime, useSession, useStoredData } from '../../../shared/runtime/runtime-context';
+import { useCanSynchronize, useRuntime, useStoredData } from '../../../shared/runtime/runtime-context';
 import { applyStatusReports, isRequestOpen } from '../lib/requests';
 import { subscribeToStatuses } from '../lib/status-stream';
 
@@ -10,7 +10,7 @@ const MAX_SUBSCRIPTION_COUNT = 50;
 /** Holds the status WebSocket open while the app is in front, online, and has an open request. */
 export function LiveStatusSync(): null {
   const runtime = useRuntime();
-  const canConnect = useSession(({ isOnline, isInForeground }) => isOnline && isInForeground);
+  const canConnect = useCanSynchronize();
   const requestNumbers = useStoredData(
     useShallow(({ requests }) =>
       requests

@@ -11,6 +11,7 @@ import { Hint, Notice } from '../../../shared/components/notice';
 import { Panel } from '../../../shared/components/panel';
 import { Text } from '../../../shared/components/text';
 import { formatRequestNumber } from '../../../shared/lib/format';
+import { getGuestRoute, getHolderFormRoute } from '../../../shared/lib/service-routes';
 import { usePinState, useStoredData } from '../../../shared/runtime/runtime-context';
 import type { ServiceRequest } from '../../../shared/storage/records';
 import { isProfileRefreshDue } from '../../profiles/lib/refresh-profile';
@@ -28,7 +29,7 @@ function NextStep({ request }: { request: ServiceRequest }): ReactElement | null
 
   if (request.status === 'rejected') {
     const reopenForm = (): void =>
-      profileId ? openProfile(profileId, `/my-service/${type}`) : router.navigate(`/service/${type}`);
+      profileId ? openProfile(profileId, getHolderFormRoute(type)) : router.navigate(getGuestRoute(type));
     return (
       <>
         <Notice

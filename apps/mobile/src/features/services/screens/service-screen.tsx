@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/button';
 import { DismissTo } from '../../../shared/components/dismiss-to';
 import { SERVICE_ICONS } from '../../../shared/lib/service-icons';
+import { getGuestRoute, getHolderFormRoute, getHolderRoute } from '../../../shared/lib/service-routes';
 import type { Profile } from '../../../shared/storage/records';
 import { FlowHeader, ServiceFlow } from '../components/service-flow';
 import { isServiceId, SERVICE_DEFINITIONS, type ServiceOutcome } from '../lib/service-definitions';
-import { getGuestRoute, getHolderRoute } from '../lib/service-routes';
 import { OutcomeScreen } from './outcome-screen';
 
 /** Runs the service that the route names: for `profile` when present, otherwise for a guest. */
@@ -15,7 +15,7 @@ export function ServiceScreen({ profile }: { profile?: Profile }): ReactElement 
   const { t } = useTranslation();
   const { serviceId } = useLocalSearchParams<{ serviceId: string }>();
   const [outcome, setOutcome] = useState<ServiceOutcome>();
-  if (!isServiceId(serviceId) || (profile && getHolderRoute(serviceId) !== `/my-service/${serviceId}`))
+  if (!isServiceId(serviceId) || (profile && getHolderRoute(serviceId) !== getHolderFormRoute(serviceId)))
     return <DismissTo href="/" />;
 
   const definition = SERVICE_DEFINITIONS[serviceId];

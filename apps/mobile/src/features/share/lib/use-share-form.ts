@@ -10,11 +10,11 @@ import { useAction, type Action } from '../../../shared/lib/use-action';
 import { useRuntime } from '../../../shared/runtime/runtime-context';
 import type { Profile } from '../../../shared/storage/records';
 import { openShareSheet, saveShareFile } from '../../files/lib/share-files';
-import { DEFAULT_PRESET, getAvailablePresets } from '../../qr/components/preset-selector';
+import { DEFAULT_PRESET, getAvailablePresets, PRESETS } from '../../qr/lib/disclosure-presets';
 
 const SHARE_SCHEMA = z.object({
   kind: z.enum(['qr', 'ekyc']),
-  preset: z.enum(['full', 'nameAndPhoto', 'ageOver18']),
+  preset: z.enum(PRESETS),
   shareCode: FIELD_SCHEMAS.shareCode,
 });
 

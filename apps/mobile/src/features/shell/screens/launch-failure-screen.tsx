@@ -1,12 +1,10 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from '../../../shared/components/button';
-import { ScreenMessage } from '../../../shared/components/screen-message';
-import { ThemeRoot } from '../../../shared/theme/theme-context';
 import { DeleteAllSheet } from '../../settings/components/delete-all-sheet';
+import { FailureMessage } from '../components/failure-message';
 
 interface LaunchFailureScreenProps {
   onRetry: () => void;
@@ -19,20 +17,15 @@ export function LaunchFailureScreen({ onRetry, onErase }: LaunchFailureScreenPro
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <SafeAreaProvider>
-      <ThemeRoot>
-        <ScrollView className="bg-background" contentContainerStyle={{ flexGrow: 1, padding: 20 }}>
-          <ScreenMessage
-            icon={HardDrive}
-            tone="danger"
-            title={t('shell.launchFailedTitle')}
-            body={t('shell.launchFailedBody')}
-          >
-            <Button label={t('common.retry')} onPress={onRetry} />
-            <Button variant="link" label={t('settings.deleteAll')} onPress={() => setIsConfirming(true)} />
-          </ScreenMessage>
-        </ScrollView>
-        {isConfirming ? <DeleteAllSheet onDelete={onErase} onClose={() => setIsConfirming(false)} /> : null}
-      </ThemeRoot>
+      <FailureMessage
+        icon={HardDrive}
+        title={t('shell.launchFailedTitle')}
+        body={t('shell.launchFailedBody')}
+      >
+        <Button label={t('common.retry')} onPress={onRetry} />
+        <Button variant="link" label={t('settings.deleteAll')} onPress={() => setIsConfirming(true)} />
+      </FailureMessage>
+      {isConfirming ? <DeleteAllSheet onDelete={onErase} onClose={() => setIsConfirming(false)} /> : null}
     </SafeAreaProvider>
   );
 }

@@ -1,4 +1,4 @@
-import type { ServiceId } from '../../../shared/lib/service-icons';
+import type { ServiceId } from './service-icons';
 
 const HOLDER_SCREENS: Partial<Record<ServiceId, string>> = {
   virtualId: '/virtual-id',
@@ -10,7 +10,11 @@ export function getGuestRoute(serviceId: ServiceId): string {
   return `/service/${serviceId}`;
 }
 
+export function getHolderFormRoute(serviceId: ServiceId): string {
+  return `/my-service/${serviceId}`;
+}
+
 /** Returns undefined for retrieval, which names no profile. */
 export function getHolderRoute(serviceId: ServiceId): string | undefined {
-  return serviceId === 'retrieve' ? undefined : (HOLDER_SCREENS[serviceId] ?? `/my-service/${serviceId}`);
+  return serviceId === 'retrieve' ? undefined : (HOLDER_SCREENS[serviceId] ?? getHolderFormRoute(serviceId));
 }
